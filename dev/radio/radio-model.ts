@@ -1,0 +1,59 @@
+import { createSeededFraction, type RandomFraction } from './seeded-random';
+
+/** `[x, y]` in metres. */
+export type Position = readonly [number, number];
+
+/** Assumed figures; none was measured on a phone. Tune the protocol, never these. */
+export const DEFAULT_RADIO_PARAMETERS = {
+  /** 0 dBm, less 6 dB for hands. */
+  transmitPowerDbm: -6,
+  sensitivityDbm: -92,
+  /** Standard deviation per pair of phones. */
+  shadowingDb: 8,
+  /** Standard deviation per packet. */
+  fadingDb: 4,
+  /** An overlapping packet destroys this one unless it is this much weaker. */
+  captureMarginDb: 10,
+  packetMs: 0.376,
+  androidAdvertMs: 100,
+  iosAdvertMs: 30,
+  advertJitterMs: 10,
+  /** Dead time after starting or changing an advert, or starting a scan. */
+  switchMs: 100,
+  /** Adverts per second from each person's other devices. */
+  foreignPerPerson: 1,
+  loss: 0.2,
+  /** Scan responses per iPhone packet, shared among the scanners in its range. */
+  scanResponsesPerPacket: 1.5,
+  reportsPerSecond: 300,
+};
+
+export type RadioParameters = typeof DEFAULT_RADIO_PARAMETERS;
+
+/** 3GPP TR 38.901 with a blocked path. The formulas start at 1 m. */
+export function computePathLossDb(
+  distanceMetres: number,
+  isOutdoors: boolean,
+): number {
+  const logDistance = Math.log10(Math.max(1, distanceMetres));
+  return isOutdoors
+    ? Math.max(40.1 + 21 * logDistance, 30.7 + 35.3 * logDistance)
+    : Math.max(40.1 + 17.3 * logDistance, 26.9 + 38.3 * logDistance);
+}
+
+/** Box-Muller transform. */
+function drawStandardNormal(getFraction: RandomFraction): number {
+  const radius = Math.sqrt(-2 * Math.log(1 - getFraction()));
+  return radius * Math.cos(2 * Math.PI * getFraction());
+}
+
+const NORMAL_TABLE_LENGTH = 65_536;
+const getTableFraction = createSeededFraction(1);
+const NORMAL_TABLE = new Float32Array(NORMAL_TABLE_LENGTH).map(() =>
+  drawStandardNormal(getTableFraction),
+);
+
+/** Maps a uniform `fraction` to a standard normal sample, faster than drawing one. */
+export function lookUpStandardNormal(fraction: number): number {
+  return NORMAL_TABLE[Math.floor(fraction * NORMAL_TABLE_LENGTH)]!;
+}

@@ -1,0 +1,60 @@
+import type { Clock } from '../src/device/clock';
+import type { ServiceUuid } from './radio';
+import { Timer } from './timer';
+
+export interface AdvertiserOptions {
+  clock: Clock;
+  /** Returns null when there is nothing to send. */
+  takeNextUuid(): ServiceUuid | null;
+  getBurstMs(): number;
+  startAdvert(uuid: ServiceUuid): void;
+  stopAdvert(): void;
+}
+
+/** Sends frames one after another on a carrier that holds one at a time. */
+export class Advertiser {
+  private readonly options: AdvertiserOptions;
+  private readonly burstTimer: Timer;
+  private currentUuid: ServiceUuid | null = null;
+  private isEnabled = false;
+
+  constructor(options: AdvertiserOptions) {
+    this.options = options;
+    this.burstTimer = new Timer(options.clock);
+  }
+
+  /** Starts a burst unless one is running. Call it when a frame may have become ready. */
+  requestBurst(): void {
+    if (!this.isEnabled || this.burstTimer.isPending()) {
+      return;
+    }
+    const uuid = this.options.takeNextUuid();
+    if (uuid !== null) {
+      const burstMs = this.options.getBurstMs();
+      this.burstTimer.schedule(() => this.requestBurst(), burstMs);
+    }
+    this.setAdvert(uuid);
+  }
+
+  setEnabled(isEnabled: boolean): void {
+    this.isEnabled = isEnabled;
+    if (isEnabled) {
+      this.requestBurst();
+    } else {
+      this.burstTimer.cancel();
+      this.setAdvert(null);
+    }
+  }
+
+  private setAdvert(uuid: ServiceUuid | null): void {
+    if (uuid === this.currentUuid) {
+      return;
+    }
+    this.currentUuid = uuid;
+    if (uuid === null) {
+      this.options.stopAdvert();
+    } else {
+      this.options.startAdvert(uuid);
+    }
+  }
+}

@@ -1,0 +1,236 @@
+import type { AppLifecycle } from '../src/device/app-lifecycle';
+import type { Clock } from '../src/device/clock';
+import type {
+  MeshCall,
+  MeshCheckIn,
+  MeshGroup,
+  MeshMessage,
+  MeshRole,
+  MeshRound,
+  MeshState,
+  MeshTransport,
+} from '../src/device/mesh-transport';
+import type { RandomSource } from '../src/device/random';
+import type { Unsubscribe } from '../src/device/subscription';
+import { Advertiser } from './advertiser';
+import { BurstPacer } from './burst-pacer';
+import { CallListener } from './call-listener';
+import { BEACON_INTERVAL_MS, MAX_BURST_MS, MIN_BURST_MS } from './constants';
+import type { DecodedFrame, Frame } from './frame';
+import { FrameCipher } from './frame-cipher';
+import type { LocalNetwork } from './local-network';
+import type { MeshContext } from './mesh-context';
+import { NetworkCarrier } from './network-carrier';
+import type { Radio, ServiceUuid } from './radio';
+import { createRandomRange } from './random-range';
+import { RoundChannel } from './round-channel';
+import { Scanner } from './scanner';
+
+export interface MeshTransportOptions {
+  radio: Radio;
+  localNetwork?: LocalNetwork;
+  clock: Clock;
+  getRandomBytes: RandomSource;
+  lifecycle: AppLifecycle;
+}
+
+interface FrameSource {
+  takeBluetoothFrame(): Frame | null;
+}
+
+/** Connects the rounds and beacons of one phone to its radio and its local network. */
+class RadioMeshTransport implements MeshTransport {
+  private readonly radio: Radio;
+  private readonly lifecycle: AppLifecycle;
+  private readonly cipher: FrameCipher;
+  private readonly context: MeshContext;
+  private readonly advertiser: Advertiser;
+  private readonly callListener: CallListener;
+  private readonly networkCarrier: NetworkCarrier | undefined;
+  private readonly handlers = new Set<(message: MeshMessage) => void>();
+  /** In order of insertion, least recently served first. */
+  private readonly sources = new Set<FrameSource>();
+  private channels: readonly RoundChannel[] = [];
+  private hasGroups = false;
+
+  constructor(options: MeshTransportOptions) {
+    const { radio, localNetwork, clock, lifecycle } = options;
+    const getRandomInRange = createRandomRange(options.getRandomBytes);
+    const cipher = new FrameCipher(radio.platform === 'ios');
+    this.radio = radio;
+    this.lifecycle = lifecycle;
+    this.cipher = cipher;
+    this.advertiser = new Advertiser({
+      clock,
+      takeNextUuid: () => this.takeNextUuid(),
+      getBurstMs: () => getRandomInRange(MIN_BURST_MS, MAX_BURST_MS),
+      startAdvert: uuid => radio.startAdvertising(uuid),
+      stopAdvert: () => radio.stopAdvertising(),
+    });
+    this.context = {
+      clock,
+      radio,
+      getRandomInRange,
+      scanner: new Scanner(radio, clock, (uuid, rssi) =>
+        this.receiveFrame(cipher.decryptFrame(uuid), rssi),
+      ),
+      requestBurst: () => this.advertiser.requestBurst(),
+    };
+    this.callListener = new CallListener(this.context);
+    this.networkCarrier =
+      localNetwork &&
+      new NetworkCarrier({
+        localNetwork,
+        context: this.context,
+        cipher,
+        getChannels: () => this.channels,
+        onFrame: decoded => this.receiveFrame(decoded, null),
+      });
+    radio.onStateChange(() => this.updateCarriers());
+    lifecycle.onChange(() => this.updateCarriers());
+  }
+
+  advertise(checkIn: MeshCheckIn): Unsubscribe {
+    const [channel] = this.findChannels(checkIn);
+    channel?.setOwnFrame(checkIn);
+    return () => channel?.setOwnFrame(null);
+  }
+
+  onReceive(handler: (message: MeshMessage) => void): Unsubscribe {
+    this.handlers.add(handler);
+    return () => this.handlers.delete(handler);
+  }
+
+  relay(checkIn: MeshCheckIn): void {
+    this.findChannels(checkIn).forEach(channel => channel.relayFrame(checkIn));
+  }
+
+  state(): MeshState {
+    return this.radio.getState();
+  }
+
+  onStateChange(handler: (state: MeshState) => void): Unsubscribe {
+    return this.radio.onStateChange(handler);
+  }
+
+  setGroups(groups: readonly MeshGroup[]): void {
+    this.cipher.setGroups(groups);
+    this.hasGroups = groups.length > 0;
+    if (this.hasGroups) {
+      this.radio.open();
+    }
+    this.updateCarriers();
+  }
+
+  openRound(call: MeshCall, role: MeshRole): MeshRound {
+    const channel: RoundChannel = new RoundChannel({
+      context: this.context,
+      call,
+      role,
+      onCaptureClosed: () => this.updateCarriers(),
+      onDisposed: () => {
+        this.sources.delete(channel);
+        this.setChannels(this.channels.filter(other => other !== channel));
+      },
+    });
+    this.sources.add(channel);
+    // Started first, so it can take over the call listener's scan without a restart.
+    channel.start();
+    this.setChannels([...this.channels, channel]);
+    return channel;
+  }
+
+  startBeacon(createBeacon: () => MeshCheckIn | null): Unsubscribe {
+    const pacer = new BurstPacer(this.context, () => BEACON_INTERVAL_MS);
+    const source = {
+      takeBluetoothFrame: () => (pacer.takeBurst() ? createBeacon() : null),
+    };
+    this.sources.add(source);
+    pacer.scheduleBurst(0);
+    this.updateCarriers();
+    return () => {
+      pacer.stop();
+      this.sources.delete(source);
+      this.updateCarriers();
+    };
+  }
+
+  private setChannels(channels: readonly RoundChannel[]): void {
+    this.channels = channels;
+    this.cipher.setOpenRounds(channels);
+    this.updateCarriers();
+  }
+
+  private updateCarriers(): void {
+    const { bluetooth, canScan, canAdvertise } = this.radio.getState();
+    const isActive = this.hasGroups && this.lifecycle.isForeground();
+    const isRadioOn = isActive && bluetooth === 'on';
+    const isCapturing = this.channels.some(channel => channel.isCapturing());
+    this.context.scanner.setEnabled(isRadioOn && canScan);
+    this.callListener.setEnabled(isRadioOn && canScan && !isCapturing);
+    this.advertiser.setEnabled(
+      isRadioOn && canAdvertise && this.sources.size > 0,
+    );
+    this.networkCarrier?.setEnabled(isActive && this.channels.length > 0);
+  }
+
+  /** A beacon names no round, so it belongs to every round of its group. */
+  private findChannels({ groupId, roundId }: Frame): RoundChannel[] {
+    return this.channels.filter(
+      channel =>
+        channel.groupId === groupId &&
+        (roundId === null || channel.roundId === roundId),
+    );
+  }
+
+  private takeNextUuid(): ServiceUuid | null {
+    for (const source of this.sources) {
+      const frame = source.takeBluetoothFrame();
+      const uuid = frame && this.cipher.encryptFrame(frame);
+      if (uuid) {
+        this.sources.delete(source);
+        this.sources.add(source);
+        return uuid;
+      }
+    }
+    return null;
+  }
+
+  private receiveFrame(
+    decoded: DecodedFrame | null,
+    rssi: number | null,
+  ): void {
+    if (!decoded) {
+      return;
+    }
+    const { frame } = decoded;
+    const channels = this.findChannels(frame);
+    if (
+      frame.kind === 'call' ||
+      frame.kind === 'checkIn' ||
+      frame.kind === 'stop'
+    ) {
+      this.emitMessage(frame);
+    }
+    if (frame.kind === 'call' && channels.length === 0 && decoded.isFromIos) {
+      this.findChannels(frame).forEach(channel => channel.bridgeCall());
+    }
+    for (const channel of channels) {
+      if (channel.receiveFrame(decoded, rssi)) {
+        const { groupId, roundId } = channel;
+        const kind = frame.kind === 'page' ? 'pageUpdate' : 'resultUpdate';
+        this.emitMessage({ kind, groupId, roundId });
+      }
+    }
+  }
+
+  private emitMessage(message: MeshMessage): void {
+    this.handlers.forEach(handler => handler(message));
+  }
+}
+
+export function createMeshTransport(
+  options: MeshTransportOptions,
+): MeshTransport {
+  return new RadioMeshTransport(options);
+}
