@@ -1,4 +1,4 @@
-import type { Mark } from './attendance/mark';
+import type { AttendanceStatus, Mark } from './attendance/mark';
 
 // Every time in these documents is in epoch milliseconds.
 
@@ -117,10 +117,11 @@ export interface AttendanceRecord extends GroupDocument, Mark {
   memberNumber: number;
   editedBy: string | null;
   editedAt: number | null;
-  editId: string | null;
 }
 
 export interface ManualEdit {
+  /** Null undoes the earlier edits, leaving the automatic mark. */
+  status: AttendanceStatus | null;
   editId: string;
   editedBy: string;
   editedAt: number;

@@ -4,6 +4,8 @@ import type { Round, Session } from './models';
 /** Stored as the title of a session that nobody has named. */
 export const DEFAULT_SESSION_TITLE = 'Attendance';
 
+const LATE_START_ALLOWANCE_MS = 3 * 60 * 60 * 1000;
+
 /** `overdue` is a capturing session whose window has passed without results. */
 export type SessionPhase = 'scheduled' | 'capturing' | 'overdue' | 'closed';
 
@@ -76,4 +78,14 @@ export function getSessionPhase(session: Session, now: number): SessionPhase {
 
 export function compareBySchedule(a: Session, b: Session): number {
   return a.scheduledAt - b.scheduledAt || (a.id < b.id ? -1 : 1);
+}
+
+/** A session stays upcoming for a while past its start, since classes begin late. */
+export function isUpcoming(session: Session, now: number): boolean {
+  const phase = getSessionPhase(session, now);
+  const isDue = now < session.scheduledAt + LATE_START_ALLOWANCE_MS;
+  return (
+    !session.deleted &&
+    (phase === 'capturing' || (phase === 'scheduled' && isDue))
+  );
 }

@@ -7,19 +7,18 @@ import type {
 } from '../models';
 import type { Mark } from './mark';
 
-/** A manual entry has no `edit` when it is known only from a result sent by radio. */
-export interface SheetEntry extends Mark {
-  edit: ManualEdit | null;
-}
+// A sheet has two layers: the marks that rounds gave, and manual edits, which override them.
+// Each layer merges by keeping a maximum, so the order and repetition of uploads do not matter.
 
-export type NumberedEntry = readonly [memberNumber: number, entry: SheetEntry];
+export type NumberedMark = readonly [memberNumber: number, mark: Mark];
 
-const NO_RECORD = '-';
+const NO_MARK = '-';
+// A round gives a manual mark only through a result sent by radio, which omits the edit.
 const MARKS_BY_CHARACTER: Record<string, Mark> = {
-  p: { status: 'present', source: 'auto' },
   a: { status: 'absent', source: 'auto' },
-  P: { status: 'present', source: 'manual' },
+  p: { status: 'present', source: 'auto' },
   A: { status: 'absent', source: 'manual' },
+  P: { status: 'present', source: 'manual' },
 };
 
 function encodeMark({ status, source }: Mark): string {
@@ -27,26 +26,21 @@ function encodeMark({ status, source }: Mark): string {
   return source === 'manual' ? character.toUpperCase() : character;
 }
 
-export function createSheet(
-  groupId: string,
-  sessionId: string,
-): AttendanceSheet {
-  return { id: sessionId, groupId, marks: '', edits: {}, updatedAt: 0 };
+function getRank(mark: Mark | undefined): number {
+  if (!mark) {
+    return 0;
+  }
+  if (mark.source === 'manual') {
+    return 3;
+  }
+  return mark.status === 'present' ? 2 : 1;
 }
 
-export function getMark(
+function getRoundMark(
   sheet: AttendanceSheet | undefined,
   memberNumber: number,
 ): Mark | undefined {
-  return MARKS_BY_CHARACTER[sheet?.marks[memberNumber - 1] ?? NO_RECORD];
-}
-
-export function getEntry(
-  sheet: AttendanceSheet | undefined,
-  memberNumber: number,
-): SheetEntry | undefined {
-  const mark = getMark(sheet, memberNumber);
-  return mark && { ...mark, edit: sheet?.edits[memberNumber] ?? null };
+  return MARKS_BY_CHARACTER[sheet?.marks[memberNumber - 1] ?? NO_MARK];
 }
 
 function isLaterEdit(edit: ManualEdit, other: ManualEdit): boolean {
@@ -58,78 +52,91 @@ function isLaterEdit(edit: ManualEdit, other: ManualEdit): boolean {
     : edit.editedBy > other.editedBy;
 }
 
-/** Entries rank: automatic absent, automatic present, manual by radio, then edits by time. */
-function shouldReplace(existing: SheetEntry, incoming: SheetEntry): boolean {
-  if (existing.source === 'auto') {
-    return (
-      incoming.source === 'manual' ||
-      (existing.status === 'absent' && incoming.status === 'present')
-    );
+function writeMarks(text: string, marks: readonly NumberedMark[]): string {
+  const highestNumber = Math.max(...marks.map(([number]) => number));
+  const characters = text.padEnd(highestNumber, NO_MARK).split('');
+  for (const [memberNumber, mark] of marks) {
+    characters[memberNumber - 1] = encodeMark(mark);
   }
-  return (
-    incoming.edit !== null &&
-    (existing.edit === null || isLaterEdit(incoming.edit, existing.edit))
+  return characters.join('');
+}
+
+export function createSheet(
+  groupId: string,
+  sessionId: string,
+): AttendanceSheet {
+  return { id: sessionId, groupId, marks: '', edits: {}, updatedAt: 0 };
+}
+
+/** The member's mark with both layers applied; undefined if they have no record. */
+export function getMark(
+  sheet: AttendanceSheet | undefined,
+  memberNumber: number,
+): Mark | undefined {
+  const status = sheet?.edits[memberNumber]?.status;
+  return status
+    ? { status, source: 'manual' }
+    : getRoundMark(sheet, memberNumber);
+}
+
+/** Returns `sheet` itself when nothing changes. */
+export function mergeMarks(
+  sheet: AttendanceSheet,
+  marks: readonly NumberedMark[],
+): AttendanceSheet {
+  const higherMarks = marks.filter(
+    ([memberNumber, mark]) =>
+      getRank(mark) > getRank(getRoundMark(sheet, memberNumber)),
   );
+  return higherMarks.length === 0
+    ? sheet
+    : { ...sheet, marks: writeMarks(sheet.marks, higherMarks) };
 }
 
-/**
- * Keeps the higher-ranking entry for each member, so the order and repetition of merges
- * do not matter. Returns `sheet` itself when nothing changes.
- */
-export function mergeEntries(
+/** The later edit wins, and of two at the same time the higher editor id. */
+export function mergeEdit(
   sheet: AttendanceSheet,
-  entries: readonly NumberedEntry[],
+  memberNumber: number,
+  edit: ManualEdit,
 ): AttendanceSheet {
-  const winners = entries.filter(([memberNumber, incoming]) => {
-    const existing = getEntry(sheet, memberNumber);
-    return !existing || shouldReplace(existing, incoming);
-  });
-  return winners.length > 0 ? setEntries(sheet, winners) : sheet;
-}
-
-export function setEntries(
-  sheet: AttendanceSheet,
-  entries: readonly NumberedEntry[],
-): AttendanceSheet {
-  const highestNumber = Math.max(...entries.map(([number]) => number));
-  const characters = sheet.marks.padEnd(highestNumber, NO_RECORD).split('');
-  const edits = { ...sheet.edits };
-  for (const [memberNumber, entry] of entries) {
-    characters[memberNumber - 1] = encodeMark(entry);
-    if (entry.edit) {
-      edits[memberNumber] = entry.edit;
-    } else {
-      delete edits[memberNumber];
-    }
-  }
-  return { ...sheet, marks: characters.join(''), edits };
+  const existing = sheet.edits[memberNumber];
+  return existing && !isLaterEdit(edit, existing)
+    ? sheet
+    : { ...sheet, edits: { ...sheet.edits, [memberNumber]: edit } };
 }
 
 export function getRecord(
   sheet: AttendanceSheet,
   { userId, memberNumber }: Membership,
 ): AttendanceRecord | undefined {
-  const entry = getEntry(sheet, memberNumber);
+  const mark = getMark(sheet, memberNumber);
+  const edit = sheet.edits[memberNumber];
   return (
-    entry && {
+    mark && {
+      ...mark,
       id: getSessionMemberId(sheet.id, userId),
       groupId: sheet.groupId,
       sessionId: sheet.id,
       userId,
       memberNumber,
-      status: entry.status,
-      source: entry.source,
-      editedBy: entry.edit?.editedBy ?? null,
-      editedAt: entry.edit?.editedAt ?? null,
-      editId: entry.edit?.editId ?? null,
+      editedBy: edit?.status ? edit.editedBy : null,
+      editedAt: edit?.status ? edit.editedAt : null,
       updatedAt: sheet.updatedAt,
     }
   );
 }
 
-export function convertRecordToEntry(record: AttendanceRecord): NumberedEntry {
-  const { status, source, editId, editedBy, editedAt } = record;
-  const isEdited = editId !== null && editedBy !== null && editedAt !== null;
-  const edit = isEdited ? { editId, editedBy, editedAt } : null;
-  return [record.memberNumber, { status, source, edit }];
+/** An attendee's view of a session: a sheet that holds their mark alone. */
+export function createOwnSheet(
+  record: Omit<AttendanceRecord, 'id' | 'userId' | 'updatedAt'>,
+): AttendanceSheet {
+  const { memberNumber, status, editedBy, editedAt } = record;
+  const isEdited = editedBy !== null && editedAt !== null;
+  return {
+    ...createSheet(record.groupId, record.sessionId),
+    marks: writeMarks('', [[memberNumber, record]]),
+    edits: isEdited
+      ? { [memberNumber]: { status, editedBy, editedAt, editId: '' } }
+      : {},
+  };
 }

@@ -3,7 +3,11 @@ import { isAdmin } from '../membership';
 import { Refusal } from '../refusal';
 import type { Command } from './command';
 import type { CommandContext } from './context';
-import { applyAddMember, applyRoleChange } from './member-commands';
+import {
+  applyAddMember,
+  applyRoleChange,
+  assertNotLastAdmin,
+} from './member-commands';
 import { applySetStatus } from './record-commands';
 import { applySubmitResult } from './result-commands';
 import {
@@ -27,6 +31,13 @@ export function authorizeCommand(
   const actor = state.memberships[actorId];
   if (!actor?.active) {
     throw new Refusal('notMember', `user ${actorId} is not a member`);
+  }
+  // Of two admins who demote each other at once, the second has just lost the role.
+  if (command.type === 'setRole' && command.role === 'attendee') {
+    const wasAdmin = actor.roleHistory.some(({ role }) => role === 'admin');
+    if (wasAdmin) {
+      assertNotLastAdmin(state, command.userId);
+    }
   }
   const isOpenToAttendees =
     command.type === 'leaveGroup' || command.type === 'submitResult';

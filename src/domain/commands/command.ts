@@ -15,9 +15,9 @@ import {
 } from '../inputs';
 import { MAX_MEMBERS_PER_GROUP } from '../limits';
 import { heardCheckInSchema, roundOffsetSchema } from '../mesh/heard-check-in';
+import { MAX_SEALED_RESULT_BYTES } from '../mesh/sealed-result';
 import { ROLES } from '../models';
 
-const MAX_SEALED_RESULT_LENGTH = 8_192;
 // A stale roster and the members who replaced it may both check in.
 const MAX_CHECK_INS_PER_COMMAND = 2 * MAX_MEMBERS_PER_GROUP;
 
@@ -61,16 +61,16 @@ export const commandSchema = z.discriminatedUnion('type', [
     ...checkInFields,
     durationMs: roundOffsetSchema,
   }),
-  defineCommand('abandonRound', roundFields),
+  defineCommand('abandonRound', { ...roundFields, startedAt: timeSchema }),
   defineCommand('submitResult', {
     ...roundFields,
-    sealedResult: z.hex().max(MAX_SEALED_RESULT_LENGTH),
+    sealedResult: z.hex().max(2 * MAX_SEALED_RESULT_BYTES),
     timeZone: timeZoneSchema,
   }),
   defineCommand('setStatus', {
     sessionId: sessionIdSchema,
     userId: userIdSchema,
-    status: z.enum(ATTENDANCE_STATUSES),
+    status: z.enum(ATTENDANCE_STATUSES).nullable(),
     /** The manual edit that the editor saw on this row, if any. */
     seenEditId: randomIdSchema.nullable(),
   }),

@@ -51,14 +51,19 @@ export function applyAddMember(
   return setMemberships(admitted, [{ ...membership, memberNumber }]);
 }
 
-/** The admin secret gets a new version, since the former admin knows the current one. */
-function revokeAdmin(state: GroupState, userId: string): GroupState {
-  const hasOtherAdmin = Object.values(state.memberships).some(
-    other => other.userId !== userId && isAdmin(other),
-  );
-  if (!hasOtherAdmin) {
+export function assertNotLastAdmin(
+  { memberships }: Pick<GroupState, 'memberships'>,
+  userId: string,
+): void {
+  const admins = Object.values(memberships).filter(isAdmin);
+  if (admins.length === 1 && isAdmin(memberships[userId])) {
     throw new Refusal('lastAdmin', `user ${userId} is the only admin`);
   }
+}
+
+/** The admin secret gets a new version, since the former admin knows the current one. */
+function revokeAdmin(state: GroupState, userId: string): GroupState {
+  assertNotLastAdmin(state, userId);
   const secretVersion = state.group.secretVersion + 1;
   return { ...state, group: { ...state.group, secretVersion } };
 }

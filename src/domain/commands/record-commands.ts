@@ -6,14 +6,9 @@ import {
 import {
   AUTO_ABSENT,
   AUTO_PRESENT,
-  getClosingEntries,
+  getClosingMarks,
 } from '../attendance/closing';
-import {
-  createSheet,
-  getEntry,
-  mergeEntries,
-  type NumberedEntry,
-} from '../attendance/sheet';
+import { createSheet, mergeEdit, mergeMarks } from '../attendance/sheet';
 import {
   indexByMemberNumber,
   setMemberships,
@@ -21,20 +16,20 @@ import {
 } from '../group-state';
 import { wasAttendeeSince } from '../membership';
 import type { HeardCheckIn } from '../mesh/heard-check-in';
-import type { Membership, Round } from '../models';
+import type { AttendanceSheet, Membership, Round } from '../models';
 import { Refusal } from '../refusal';
 import type { CommandOf } from './command';
 import type { CommandContext } from './context';
 import { requireSession } from './session-commands';
 
-export function mergeIntoSheet(
+export function updateSheet(
   state: GroupState,
   sessionId: string,
-  entries: readonly NumberedEntry[],
+  merge: (sheet: AttendanceSheet) => AttendanceSheet,
 ): GroupState {
   const sheet =
     state.sheets[sessionId] ?? createSheet(state.group.id, sessionId);
-  const merged = mergeEntries(sheet, entries);
+  const merged = merge(sheet);
   return merged === sheet
     ? state
     : { ...state, sheets: { ...state.sheets, [sessionId]: merged } };
@@ -79,7 +74,7 @@ export function writeClosingRecords(
   closedAt: number,
 ): GroupState {
   const session = requireSession(state, sessionId);
-  const entries = getClosingEntries(
+  const marks = getClosingMarks(
     Object.values(state.memberships),
     closedAt,
     ({ userId }) => {
@@ -88,7 +83,7 @@ export function writeClosingRecords(
       return isCounted ? AUTO_PRESENT : AUTO_ABSENT;
     },
   );
-  return mergeIntoSheet(state, sessionId, entries);
+  return updateSheet(state, sessionId, sheet => mergeMarks(sheet, marks));
 }
 
 export function applySetStatus(
@@ -105,7 +100,7 @@ export function applySetStatus(
     throw new Refusal('memberNotAttendee', `user ${userId} never attended`);
   }
   const { memberNumber } = membership;
-  const currentEdit = getEntry(state.sheets[sessionId], memberNumber)?.edit;
+  const currentEdit = state.sheets[sessionId]?.edits[memberNumber];
   if (currentEdit?.editId === context.commandId) {
     return state;
   }
@@ -113,11 +108,12 @@ export function applySetStatus(
   const earliestTime =
     currentEdit?.editId === seenEditId ? currentEdit.editedAt + 1 : 0;
   const edit = {
+    status,
     editId: context.commandId,
     editedBy: context.actorId,
     editedAt: Math.max(context.issuedAt, earliestTime),
   };
-  return mergeIntoSheet(state, sessionId, [
-    [memberNumber, { status, source: 'manual', edit }],
-  ]);
+  return updateSheet(state, sessionId, sheet =>
+    mergeEdit(sheet, memberNumber, edit),
+  );
 }

@@ -1,4 +1,5 @@
-import { AUTO_ABSENT, getClosingEntries } from '../attendance/closing';
+import { AUTO_ABSENT, getClosingMarks } from '../attendance/closing';
+import { mergeMarks } from '../attendance/sheet';
 import { indexByMemberNumber, type GroupState } from '../group-state';
 import { parseSealedResult } from '../mesh/sealed-result';
 import type { Round } from '../models';
@@ -6,7 +7,7 @@ import { Refusal } from '../refusal';
 import { createDefaultDetails, createSession } from '../session';
 import type { CommandOf } from './command';
 import type { CommandContext } from './context';
-import { mergeIntoSheet } from './record-commands';
+import { updateSheet } from './record-commands';
 import { createRound, finishRound, getRoundEnd } from './round-commands';
 import { addSession, requireSession } from './session-commands';
 
@@ -47,11 +48,13 @@ export function applySubmitResult(
     phase: 'closed',
     durationMs: result.durationMs,
   };
-  const entries = getClosingEntries(
+  const marks = getClosingMarks(
     Object.values(state.memberships),
     getRoundEnd(round, context.now),
     ({ memberNumber }) => result.marks[memberNumber - 1] ?? AUTO_ABSENT,
   );
-  const recorded = mergeIntoSheet(withSession, sessionId, entries);
+  const recorded = updateSheet(withSession, sessionId, sheet =>
+    mergeMarks(sheet, marks),
+  );
   return finishRound(recorded, sessionId, round, context.now);
 }

@@ -122,18 +122,20 @@ export function applyCloseRound(
   );
 }
 
+/** Also accepts a round that the admin heard by radio and the server has not seen. */
 export function applyAbandonRound(
   state: GroupState,
-  { sessionId, roundId }: CommandOf<'abandonRound'>,
+  command: CommandOf<'abandonRound'>,
   context: CommandContext,
 ): GroupState {
-  const round = requireSession(state, sessionId).rounds[roundId];
-  if (!round || round.closedAt !== null) {
-    return state;
-  }
-  if (isRoundLive(round, context.now)) {
+  const { sessionId, roundId } = command;
+  const storedRound = requireSession(state, sessionId).rounds[roundId];
+  if (isRoundLive(storedRound, context.now)) {
     throw new Refusal('captureInProgress', `round ${roundId} is live`);
   }
+  const round = resolveRound(state, command, context);
   const abandoned: Round = { ...round, phase: 'abandoned' };
-  return finishRound(state, sessionId, abandoned, context.now);
+  return round.closedAt === null
+    ? finishRound(state, sessionId, abandoned, context.now)
+    : state;
 }

@@ -1,0 +1,59 @@
+import type { KeyValueStorage } from '../../device/storage';
+import type { TableName, TableRows } from '../../redux/slices/table-rows';
+import {
+  createEmptyTables,
+  rowStored,
+  rowsRemoved,
+  type TablesState,
+} from '../../redux/slices/tables-slice';
+import type { AppStore } from '../../redux/store';
+import { createScopedStorage } from './scoped-storage';
+import { createStoredValue } from './stored-value';
+
+/** Data that must survive a crash: one key a row, written before the store sees it. */
+export interface Tables {
+  get<Name extends TableName>(
+    table: Name,
+    id: string,
+  ): TableRows[Name] | undefined;
+  list<Name extends TableName>(table: Name): TableRows[Name][];
+  put<Name extends TableName>(table: Name, row: TableRows[Name]): void;
+  remove(table: TableName, ids: readonly string[]): void;
+}
+
+function getTableStorage(storage: KeyValueStorage, table: string) {
+  return createScopedStorage(storage, `tables/${table}`);
+}
+
+export function readTables(storage: KeyValueStorage): TablesState {
+  const tables = createEmptyTables();
+  for (const [table, rows] of Object.entries<Record<string, unknown>>(tables)) {
+    const tableStorage = getTableStorage(storage, table);
+    for (const id of tableStorage.getAllKeys()) {
+      rows[id] = createStoredValue(tableStorage, id).read();
+    }
+  }
+  return tables;
+}
+
+export function createTables(
+  storage: KeyValueStorage,
+  store: AppStore,
+): Tables {
+  return {
+    get: (table, id) => store.getState().tables[table][id],
+    list: table => Object.values(store.getState().tables[table]),
+    put(table, row) {
+      createStoredValue(getTableStorage(storage, table), row.id).write(row);
+      store.dispatch(rowStored({ table, row }));
+    },
+    remove(table, ids) {
+      if (ids.length === 0) {
+        return;
+      }
+      const tableStorage = getTableStorage(storage, table);
+      ids.forEach(id => tableStorage.remove(id));
+      store.dispatch(rowsRemoved({ table, ids }));
+    },
+  };
+}
