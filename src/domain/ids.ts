@@ -13,8 +13,8 @@ export function createHexSchema(byteCount: number) {
 export const sessionIdSchema = createHexSchema(SESSION_ID_BYTES);
 export const roundIdSchema = createHexSchema(ROUND_ID_BYTES);
 export const randomIdSchema = createHexSchema(RANDOM_ID_BYTES);
-/** No underscore, which separates the parts of a composite document id. */
-export const userIdSchema = z.string().regex(/^[A-Za-z0-9-]{1,128}$/);
+/** Either a random id or the longer id that the server gives an account. */
+export const userIdSchema = z.string().regex(/^[0-9a-f]{20,28}$/);
 
 /** The prefix of the session id that a call carries. */
 export function getSessionHint(sessionId: string): string {

@@ -43,10 +43,18 @@ function removeWhitespace(text: string): string {
   return text.replace(/\s/g, '');
 }
 
+/** Replaces half of a surrogate pair, such as a cut emoji, which Firestore rejects. */
+function cleanText(text: string): string {
+  return text
+    .replace(/[\ud800-\udfff]/gu, '\ufffd')
+    .trim()
+    .normalize();
+}
+
 function createLineSchema(field: LineField, maxLength: number) {
   return z
     .string()
-    .overwrite(text => text.replace(/\s+/g, ' ').trim().normalize())
+    .overwrite(text => cleanText(text.replace(/[\s\p{Cc}]+/gu, ' ')))
     .regex(VISIBLE_CHARACTER, withError(`${field}Required`))
     .refine(
       text => countCharacters(text) <= maxLength,
@@ -57,7 +65,7 @@ function createLineSchema(field: LineField, maxLength: number) {
 function createParagraphSchema(field: ParagraphField, maxLength: number) {
   return z
     .string()
-    .overwrite(text => text.trim().normalize())
+    .overwrite(cleanText)
     .refine(
       text => countCharacters(text) <= maxLength,
       withError(`${field}TooLong`),

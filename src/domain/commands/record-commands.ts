@@ -91,7 +91,7 @@ export function applySetStatus(
   { sessionId, userId, status, seenEditId }: CommandOf<'setStatus'>,
   context: CommandContext,
 ): GroupState {
-  requireSession(state, sessionId);
+  const session = requireSession(state, sessionId);
   const membership = state.memberships[userId];
   if (!membership) {
     throw new Refusal('memberNotFound', `user ${userId} was never a member`);
@@ -113,7 +113,12 @@ export function applySetStatus(
     editedBy: context.actorId,
     editedAt: Math.max(context.issuedAt, earliestTime),
   };
+  // Listeners cannot see a record vanish, so an undo after the close leaves an absence.
+  const isUndoAfterClose = status === null && session.closedAt !== null;
   return updateSheet(state, sessionId, sheet =>
-    mergeEdit(sheet, memberNumber, edit),
+    mergeMarks(
+      mergeEdit(sheet, memberNumber, edit),
+      isUndoAfterClose ? [[memberNumber, AUTO_ABSENT]] : [],
+    ),
   );
 }
