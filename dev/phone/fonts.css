@@ -1,0 +1,15 @@
+/* As on a phone, each weight is a family with the font's PostScript name. */
+@font-face {
+  font-family: NotoSans-Regular;
+  src: url('../../assets/fonts/NotoSans-Regular.ttf');
+}
+
+@font-face {
+  font-family: NotoSans-Medium;
+  src: url('../../assets/fonts/NotoSans-Medium.ttf');
+}
+
+@font-face {
+  font-family: NotoSans-Bold;
+  src: url('../../assets/fonts/NotoSans-Bold.ttf');
+}
