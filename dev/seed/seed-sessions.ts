@@ -9,11 +9,8 @@ import { saveGroup } from '../../functions/src/groups/save-group';
 import { createRandomHex } from '../../functions/src/random';
 import type { Server } from '../../functions/src/server';
 import { runTransaction } from '../../functions/src/store/transaction';
-import {
-  AUTO_ABSENT,
-  AUTO_PRESENT,
-  getClosingMarks,
-} from '../../src/domain/attendance/closing';
+import { getClosingMarks } from '../../src/domain/attendance/closing';
+import { AUTO_ABSENT, AUTO_PRESENT } from '../../src/domain/attendance/mark';
 import { mergeMarks } from '../../src/domain/attendance/sheet';
 import { updateSheet } from '../../src/domain/commands/record-commands';
 import {

@@ -122,15 +122,16 @@ export interface AttendanceRecord extends GroupDocument, Mark {
 export interface ManualEdit {
   /** Null undoes the earlier edits, leaving the automatic mark. */
   status: AttendanceStatus | null;
-  editId: string;
-  editedBy: string;
-  editedAt: number;
+  /** Null, like the next two fields, if the edit is known only from a result sent by radio. */
+  editId: string | null;
+  editedBy: string | null;
+  editedAt: number | null;
 }
 
 /** All records of the session with this id, in one document for admins and the server. */
 export interface AttendanceSheet extends GroupDocument {
   groupId: string;
-  /** One character per member number, starting at 1. See attendance/sheet.ts. */
+  /** The automatic marks by member number from 1: `p` present, `a` absent, `-` no record. */
   marks: string;
   /** By member number. */
   edits: Record<string, ManualEdit>;

@@ -1,5 +1,4 @@
 import { isEqual } from 'es-toolkit';
-import { AUTO_ABSENT } from '../../../src/domain/attendance/closing';
 import { getRecord } from '../../../src/domain/attendance/sheet';
 import type { GroupState } from '../../../src/domain/group-state';
 import type { AttendanceRecord, Membership } from '../../../src/domain/models';
@@ -9,7 +8,10 @@ export interface RecordChange {
   record: AttendanceRecord;
 }
 
-/** Records exist only from a session's first close, because earlier edits can be undone. */
+/**
+ * Records exist only from a session's first close. Undoing an earlier edit would delete a
+ * record, and a listener with an `updatedAt` cursor does not see deletions.
+ */
 function projectRecord(
   state: GroupState,
   sessionId: string,
@@ -18,11 +20,6 @@ function projectRecord(
   const sheet = state.sheets[sessionId];
   const closedAt = state.sessions[sessionId]?.closedAt ?? null;
   return sheet && closedAt !== null ? getRecord(sheet, membership) : undefined;
-}
-
-/** Used in place of a deletion, which a listener with an `updatedAt` cursor would miss. */
-function resetRecord(record: AttendanceRecord): AttendanceRecord {
-  return { ...record, ...AUTO_ABSENT, editedBy: null, editedAt: null };
 }
 
 /** Compares the per-member projections of the sheets in two states. */
@@ -34,9 +31,7 @@ export function getRecordChanges(
   for (const sessionId of Object.keys(after.sheets)) {
     for (const membership of Object.values(after.memberships)) {
       const previous = projectRecord(before, sessionId, membership);
-      const record =
-        projectRecord(after, sessionId, membership) ??
-        (previous && resetRecord(previous));
+      const record = projectRecord(after, sessionId, membership);
       if (
         record &&
         !isEqual(record, { ...previous, updatedAt: record.updatedAt })

@@ -3,9 +3,6 @@ import type { Membership } from '../models';
 import type { Mark } from './mark';
 import type { NumberedMark } from './sheet';
 
-export const AUTO_PRESENT: Mark = { status: 'present', source: 'auto' };
-export const AUTO_ABSENT: Mark = { status: 'absent', source: 'auto' };
-
 /**
  * The marks that a round closed at `closedAt` contributes: one for each attendee at that
  * time. A present member who seems to have joined later is recorded too: they held a key

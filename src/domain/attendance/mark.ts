@@ -9,3 +9,6 @@ export interface Mark {
   status: AttendanceStatus;
   source: AttendanceSource;
 }
+
+export const AUTO_PRESENT: Mark = { status: 'present', source: 'auto' };
+export const AUTO_ABSENT: Mark = { status: 'absent', source: 'auto' };

@@ -5,60 +5,24 @@ import type {
   ManualEdit,
   Membership,
 } from '../models';
-import type { Mark } from './mark';
+import { AUTO_ABSENT, AUTO_PRESENT, type Mark } from './mark';
 
-// A sheet has two layers: the marks that rounds gave, and manual edits, which override them.
-// Each layer merges by keeping a maximum, so the order and repetition of uploads do not matter.
+// A sheet has two layers: automatic marks, and manual edits, which override them. Each layer
+// merges by keeping a maximum, so the order and repetition of uploads do not matter.
 
 export type NumberedMark = readonly [memberNumber: number, mark: Mark];
 
 const NO_MARK = '-';
-// A round gives a manual mark only through a result sent by radio, which omits the edit.
-const MARKS_BY_CHARACTER: Record<string, Mark> = {
-  a: { status: 'absent', source: 'auto' },
-  p: { status: 'present', source: 'auto' },
-  A: { status: 'absent', source: 'manual' },
-  P: { status: 'present', source: 'manual' },
-};
-
-function encodeMark({ status, source }: Mark): string {
-  const character = status === 'present' ? 'p' : 'a';
-  return source === 'manual' ? character.toUpperCase() : character;
-}
-
-function getRank(mark: Mark | undefined): number {
-  if (!mark) {
-    return 0;
-  }
-  if (mark.source === 'manual') {
-    return 3;
-  }
-  return mark.status === 'present' ? 2 : 1;
-}
-
-function getRoundMark(
-  sheet: AttendanceSheet | undefined,
-  memberNumber: number,
-): Mark | undefined {
-  return MARKS_BY_CHARACTER[sheet?.marks[memberNumber - 1] ?? NO_MARK];
-}
+const ABSENT = 'a';
+const PRESENT = 'p';
 
 function isLaterEdit(edit: ManualEdit, other: ManualEdit): boolean {
   if (edit.editedAt !== other.editedAt) {
-    return edit.editedAt > other.editedAt;
+    return (edit.editedAt ?? 0) > (other.editedAt ?? 0);
   }
-  return edit.editedBy === other.editedBy
-    ? edit.editId > other.editId
-    : edit.editedBy > other.editedBy;
-}
-
-function writeMarks(text: string, marks: readonly NumberedMark[]): string {
-  const highestNumber = Math.max(...marks.map(([number]) => number));
-  const characters = text.padEnd(highestNumber, NO_MARK).split('');
-  for (const [memberNumber, mark] of marks) {
-    characters[memberNumber - 1] = encodeMark(mark);
-  }
-  return characters.join('');
+  return (
+    `${edit.editedBy}/${edit.editId}` > `${other.editedBy}/${other.editId}`
+  );
 }
 
 export function createSheet(
@@ -73,24 +37,49 @@ export function getMark(
   sheet: AttendanceSheet | undefined,
   memberNumber: number,
 ): Mark | undefined {
-  const status = sheet?.edits[memberNumber]?.status;
-  return status
-    ? { status, source: 'manual' }
-    : getRoundMark(sheet, memberNumber);
+  const editedStatus = sheet?.edits[memberNumber]?.status;
+  if (editedStatus) {
+    return { status: editedStatus, source: 'manual' };
+  }
+  const character = sheet?.marks[memberNumber - 1] ?? NO_MARK;
+  if (character === NO_MARK) {
+    return undefined;
+  }
+  return character === PRESENT ? AUTO_PRESENT : AUTO_ABSENT;
 }
 
-/** Returns `sheet` itself when nothing changes. */
+function mergeAutomaticMarks(
+  sheet: AttendanceSheet,
+  marks: readonly NumberedMark[],
+): AttendanceSheet {
+  const highestNumber = Math.max(0, ...marks.map(([number]) => number));
+  const characters = sheet.marks.padEnd(highestNumber, NO_MARK).split('');
+  for (const [memberNumber, { status, source }] of marks) {
+    const isPresent =
+      characters[memberNumber - 1] === PRESENT ||
+      (status === 'present' && source === 'auto');
+    characters[memberNumber - 1] = isPresent ? PRESENT : ABSENT;
+  }
+  const merged = characters.join('');
+  return merged === sheet.marks ? sheet : { ...sheet, marks: merged };
+}
+
+/**
+ * Merges the marks of a round. A manual one comes from a result sent by radio, which omits
+ * its editor and time, so it yields to every real edit. Returns `sheet` if nothing changes.
+ */
 export function mergeMarks(
   sheet: AttendanceSheet,
   marks: readonly NumberedMark[],
 ): AttendanceSheet {
-  const higherMarks = marks.filter(
-    ([memberNumber, mark]) =>
-      getRank(mark) > getRank(getRoundMark(sheet, memberNumber)),
-  );
-  return higherMarks.length === 0
-    ? sheet
-    : { ...sheet, marks: writeMarks(sheet.marks, higherMarks) };
+  let merged = mergeAutomaticMarks(sheet, marks);
+  for (const [memberNumber, { status, source }] of marks) {
+    if (source === 'manual') {
+      const edit = { status, editId: null, editedBy: null, editedAt: null };
+      merged = mergeEdit(merged, memberNumber, edit);
+    }
+  }
+  return merged;
 }
 
 /** The later edit wins, and of two at the same time the higher editor id. */
@@ -127,16 +116,11 @@ export function getRecord(
 }
 
 /** An attendee's view of a session: a sheet that holds their mark alone. */
-export function createOwnSheet(
-  record: Omit<AttendanceRecord, 'id' | 'userId' | 'updatedAt'>,
-): AttendanceSheet {
-  const { memberNumber, status, editedBy, editedAt } = record;
-  const isEdited = editedBy !== null && editedAt !== null;
-  return {
-    ...createSheet(record.groupId, record.sessionId),
-    marks: writeMarks('', [[memberNumber, record]]),
-    edits: isEdited
-      ? { [memberNumber]: { status, editedBy, editedAt, editId: '' } }
-      : {},
-  };
+export function createOwnSheet(record: AttendanceRecord): AttendanceSheet {
+  const { memberNumber, status, source, editedBy, editedAt } = record;
+  const sheet = mergeMarks(createSheet(record.groupId, record.sessionId), [
+    [memberNumber, record],
+  ]);
+  const edit = { status, editId: null, editedBy, editedAt };
+  return source === 'manual' ? mergeEdit(sheet, memberNumber, edit) : sheet;
 }

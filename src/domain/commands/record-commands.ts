@@ -3,11 +3,8 @@ import {
   isValidCheckIn,
   mergeCheckIn,
 } from '../attendance/check-in';
-import {
-  AUTO_ABSENT,
-  AUTO_PRESENT,
-  getClosingMarks,
-} from '../attendance/closing';
+import { getClosingMarks } from '../attendance/closing';
+import { AUTO_ABSENT, AUTO_PRESENT } from '../attendance/mark';
 import { createSheet, mergeEdit, mergeMarks } from '../attendance/sheet';
 import {
   indexByMemberNumber,
@@ -106,7 +103,7 @@ export function applySetStatus(
   }
   // An edit made after seeing another is later, whatever the two clocks say.
   const earliestTime =
-    currentEdit?.editId === seenEditId ? currentEdit.editedAt + 1 : 0;
+    currentEdit?.editId === seenEditId ? (currentEdit.editedAt ?? 0) + 1 : 0;
   const edit = {
     status,
     editId: context.commandId,

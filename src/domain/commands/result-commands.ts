@@ -1,4 +1,5 @@
-import { AUTO_ABSENT, getClosingMarks } from '../attendance/closing';
+import { getClosingMarks } from '../attendance/closing';
+import { AUTO_ABSENT } from '../attendance/mark';
 import { mergeMarks } from '../attendance/sheet';
 import { indexByMemberNumber, type GroupState } from '../group-state';
 import { parseSealedResult } from '../mesh/sealed-result';

@@ -1,6 +1,5 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import { AUTO_PRESENT } from '../../domain/attendance/closing';
-import type { Mark } from '../../domain/attendance/mark';
+import { AUTO_PRESENT, type Mark } from '../../domain/attendance/mark';
 import { createSheet, mergeMarks } from '../../domain/attendance/sheet';
 import { createRound } from '../../domain/commands/round-commands';
 import { setSession, type GroupState } from '../../domain/group-state';

@@ -1,4 +1,4 @@
-import { weakMapMemoize } from '@reduxjs/toolkit';
+import { lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 import type { GroupState } from '../../domain/group-state';
 import { overlayCommand } from '../overlay/outbox-overlay';
 import {
@@ -81,6 +81,8 @@ const selectRoundOverlayContext = createAppSelector(
     clockOffsetMs,
     currentTime,
   }),
+  // The default memoizer would keep one entry for every time that it has seen.
+  { memoize: lruMemoize },
 );
 
 /** What the screens show: the cache, then the outbox, then the rounds known by radio. */

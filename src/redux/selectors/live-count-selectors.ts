@@ -29,7 +29,12 @@ export interface LiveCount {
   arrivals: Arrival[];
   /** By name. */
   missing: Person[];
+  /** `missing` together with those marked present by hand, by name. */
+  withoutCheckIn: Person[];
 }
+
+export const isEveryoneHere = ({ attendeeCount, missing }: LiveCount) =>
+  attendeeCount > 0 && missing.length === 0;
 
 type Sighting = Pick<Arrival, 'arrivedAt' | 'isNewPhone'>;
 
@@ -94,6 +99,7 @@ export const selectLiveCount = createAppSelector(
   (people, sightings, sheet): LiveCount => {
     const arrivals: Arrival[] = [];
     const missing: Person[] = [];
+    const withoutCheckIn: Person[] = [];
     for (const person of people) {
       const mark = getMark(sheet, person.memberNumber);
       const manualStatus = mark?.source === 'manual' ? mark.status : undefined;
@@ -101,6 +107,9 @@ export const selectLiveCount = createAppSelector(
       const sighting =
         sightings.get(person.memberNumber) ?? (wasCounted && EARLIER_ROUND);
       const isMarkedAbsent = manualStatus === 'absent';
+      if (!sighting) {
+        withoutCheckIn.push(person);
+      }
       if (sighting) {
         arrivals.push({ ...sighting, person, via: 'checkIn', isMarkedAbsent });
       } else if (manualStatus === 'present') {
@@ -123,6 +132,15 @@ export const selectLiveCount = createAppSelector(
       attendeeCount: people.length,
       arrivals: arrivals.sort((a, b) => b.arrivedAt - a.arrivedAt),
       missing,
+      withoutCheckIn,
     };
   },
 );
+
+export const selectIsMarkedPresent = (
+  state: RootState,
+  sessionId: string,
+  { groupId, memberNumber }: Person,
+) =>
+  getMark(selectSheet(state, groupId, sessionId), memberNumber)?.status ===
+  'present';

@@ -47,8 +47,8 @@ export const selectHasUnsentWork = ({ tables }: RootState) =>
 
 /** Empty until the user has chosen one. */
 export const selectDisplayName = createAppSelector(
-  [state => state.status.savedDisplayName, selectOutbox],
-  (savedName, outbox) =>
+  [selectOutbox, state => state.status.savedDisplayName],
+  (outbox, savedName) =>
     outbox
       .flatMap(entry =>
         entry.kind === 'profile' ? (entry.fields.displayName ?? []) : [],

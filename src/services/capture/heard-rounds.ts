@@ -20,11 +20,14 @@ export function updateHeardRound(
   }
 }
 
+/** Only an automatic absent can still be waiting for a check-in that an admin has to upload. */
 function supersedesMark(cloudMark: Mark | undefined, knownMark: Mark): boolean {
   return (
-    cloudMark?.status === knownMark.status ||
-    cloudMark?.source === 'manual' ||
-    (cloudMark?.status === 'present' && knownMark.source === 'auto')
+    cloudMark !== undefined &&
+    (cloudMark.status === 'present' ||
+      cloudMark.source === 'manual' ||
+      knownMark.status === 'absent' ||
+      knownMark.source === 'manual')
   );
 }
 

@@ -1,5 +1,4 @@
-import { AUTO_ABSENT } from '../../domain/attendance/closing';
-import type { Mark } from '../../domain/attendance/mark';
+import { AUTO_ABSENT, type Mark } from '../../domain/attendance/mark';
 import { getMark } from '../../domain/attendance/sheet';
 import type { GroupState } from '../../domain/group-state';
 import { MAX_MEMBER_NUMBER } from '../../domain/limits';

@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { CsvFile } from '../../device/device';
 import { listSessionRows } from '../../domain/attendance/session-rows';
+import { getRecord } from '../../domain/attendance/sheet';
 import type { GroupStatistics } from '../../domain/attendance/statistics';
 import { formatCsv } from '../../domain/export/csv';
 import { createCsvFileName } from '../../domain/export/file-name';
@@ -34,12 +35,12 @@ export function createSessionFile(
     rows.map(({ person }) => person),
   );
   const lines = rows.map(({ person, status, source }, index) => {
-    const edit = sheet?.edits[person.memberNumber];
+    const editedAt = sheet && getRecord(sheet, person)?.editedAt;
     return [
       names[index] ?? '',
       status ?? '',
       source ?? '',
-      edit?.status ? formatSortableTime(edit.editedAt, session.timeZone) : '',
+      editedAt ? formatSortableTime(editedAt, session.timeZone) : '',
     ];
   });
   const header = [

@@ -12,7 +12,7 @@ import { createStoredValue } from '../storage/stored-value';
 import { createRetryingTask } from '../sync/retrying-task';
 
 interface StoredKeys extends AccountKeys {
-  /** The value of selectKeyFingerprint that these keys were fetched for. */
+  /** Describes the state that these keys were fetched for. */
   fingerprint: string;
 }
 
@@ -75,6 +75,10 @@ export async function createKeyService(
   let keys = storedText ? (JSON.parse(storedText) as StoredKeys) : undefined;
   let lastRequestNumber = 0;
 
+  // One fetch after each reboot also recalibrates a clock that was changed in between.
+  const getFingerprint = () =>
+    `${device.clock.getBootId()};${selectKeyFingerprint(store.getState())}`;
+
   function publishKeys(): void {
     const isCountedPhone = keys?.isCountedPhone ?? true;
     store.dispatch(statusChanged({ isCountedPhone }));
@@ -83,7 +87,7 @@ export async function createKeyService(
 
   async function fetchKeys(shouldClaim: boolean): Promise<void> {
     const requestNumber = ++lastRequestNumber;
-    const fingerprint = selectKeyFingerprint(store.getState());
+    const fingerprint = getFingerprint();
     const fetched = await api.call('fetchKeys', {
       installId: getInstallId(context),
       canScan: device.mesh.state().canScan,
@@ -101,7 +105,7 @@ export async function createKeyService(
 
   const fetcher = createRetryingTask(
     context,
-    () => keys?.fingerprint !== selectKeyFingerprint(store.getState()),
+    () => keys?.fingerprint !== getFingerprint(),
     () => fetchKeys(false),
   );
   scope.watch(selectKeyFingerprint, () => {

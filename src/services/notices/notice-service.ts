@@ -30,7 +30,11 @@ export function createNoticeService(
   function announceIfNew({ group, session, status, decidedAt }: OwnResult) {
     renameHintedNotice(session.id);
     const notice = tables.get('notices', session.id);
-    const isNew = notice ? notice.status !== status : decidedAt >= signedInAt;
+    // A round that this phone heard is recent, whatever its clock says.
+    const isRecent =
+      decidedAt >= signedInAt ||
+      Object.keys(session.rounds).some(id => tables.get('heardRounds', id));
+    const isNew = notice ? notice.status !== status : isRecent;
     if (!isNew) {
       return;
     }

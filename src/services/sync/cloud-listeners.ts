@@ -41,10 +41,11 @@ function listenToGroup(
   context: AccountContext,
   { groupId, role }: Membership,
 ): Unsubscribe {
+  // Sessions come last, so that a close is not shown before its records.
   const cursorNames: CursorName[] =
     role === 'admin'
-      ? ['sessions', 'memberships', 'sheets']
-      : ['sessions', 'records'];
+      ? ['memberships', 'sheets', 'sessions']
+      : ['records', 'sessions'];
   const subscriptions = [
     listenWithRetry(context, () => QUERIES.group(groupId), {
       onDocuments: ([group]) =>
