@@ -69,8 +69,7 @@ export class TestRoom {
     return user;
   }
 
-  /** Resolves once the phone has signed in and stored its groups and keys. */
-  async addPhone(user, options = {}) {
+  async createPhone(user, options = {}) {
     const phone = new TestPhone(this, user, {
       clock: this.cloud.clock,
       simulator: this.simulator,
@@ -80,6 +79,12 @@ export class TestRoom {
       ...options,
     });
     this.phones.push(phone);
+    return phone;
+  }
+
+  /** Resolves once the phone has signed in and stored its groups and keys. */
+  async addPhone(user, options) {
+    const phone = await this.createPhone(user, options);
     await phone.openApp();
     await phone.signIn();
     await this.waitUntilLoaded(phone);
