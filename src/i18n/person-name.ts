@@ -9,3 +9,14 @@ export function formatPersonName(t: TFunction, person: Person): string {
     ? t('person.numbered', { name, memberNumber })
     : name;
 }
+
+/** What a list says under the name of someone who is not an ordinary member. */
+export function formatPersonNote(
+  t: TFunction,
+  { active, kind }: Person,
+): string | null {
+  if (!active) {
+    return kind === 'deletedAccount' ? null : t('members.former');
+  }
+  return kind === 'nameOnly' ? t('members.noPhone') : null;
+}

@@ -23,7 +23,7 @@ export const MAX_FONT_SCALE = 2;
 
 /** Large variants grow less, as in the platforms' own type scales. */
 export const FONT_SCALE_LIMITS: Partial<Record<TextVariant, number>> = {
-  display: 1.2,
+  display: 1.1,
   figure: 1.4,
   title: 1.5,
 };

@@ -1,6 +1,7 @@
 import { isAdmin, isAttendee } from '../../domain/membership';
 import type { Membership } from '../../domain/models';
 import type { RootState } from '../store';
+import { createAppSelector } from './create-selector';
 import {
   selectCurrentMembers,
   selectGroup,

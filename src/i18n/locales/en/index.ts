@@ -1,4 +1,17 @@
-import { failure, inputError } from './errors';
-import { csv, notification, person } from './records';
+import * as account from './account';
+import * as capture from './capture';
+import * as common from './common';
+import * as errors from './errors';
+import * as groups from './groups';
+import * as records from './records';
+import * as sessions from './sessions';
 
-export const en = { csv, failure, inputError, notification, person } as const;
+export const en = {
+  ...account,
+  ...capture,
+  ...common,
+  ...errors,
+  ...groups,
+  ...records,
+  ...sessions,
+} as const;

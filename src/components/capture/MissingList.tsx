@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import type { Person } from '../../domain/people';
+import { useLiveCountSnapshot } from '../../hooks/useLiveCountSnapshot';
+import { usePeopleSearch } from '../../hooks/usePeopleSearch';
+import { useStatusSetter } from '../../hooks/useStatusSetter';
+import type { SessionParams } from '../../types/navigation';
+import { ListBody } from '../layout/ListBody';
+import { NoAttendees } from '../people/NoAttendees';
+import { NoMatches } from '../people/NoMatches';
+import { MissingHeader } from './MissingHeader';
+import { MissingRow } from './MissingRow';
+
+const UPDATE_INTERVAL_MS = 1_000;
+/** After a touch the rows hold still, so that the next tap lands on the name it was aimed at. */
+const TOUCH_PAUSE_MS = 2_500;
+
+const getPerson = (person: Person) => person;
+
+interface MissingListProps extends SessionParams {
+  canMark: boolean;
+  /** Scrolls above the list. */
+  summary: ReactNode;
+}
+
+export function MissingList({
+  groupId,
+  sessionId,
+  canMark,
+  summary,
+}: MissingListProps) {
+  const { snapshot, pauseUpdates } = useLiveCountSnapshot(
+    groupId,
+    UPDATE_INTERVAL_MS,
+  );
+  const { query, setQuery, matches } = usePeopleSearch(
+    snapshot.withoutCheckIn,
+    getPerson,
+  );
+  const setStatus = useStatusSetter(groupId, sessionId);
+  const pauseAfterTouch = () => pauseUpdates(TOUCH_PAUSE_MS);
+
+  return (
+    <ListBody
+      data={matches}
+      keyExtractor={person => person.id}
+      renderItem={({ item }) => (
+        <MissingRow
+          person={item}
+          sessionId={sessionId}
+          onSetStatus={canMark ? setStatus : null}
+        />
+      )}
+      onTouchStart={pauseAfterTouch}
+      onScroll={pauseAfterTouch}
+      summary={summary}
+      header={
+        snapshot.attendeeCount === 0 ? (
+          <NoAttendees />
+        ) : (
+          <MissingHeader
+            groupId={groupId}
+            canMark={canMark}
+            query={query}
+            onQueryChange={setQuery}
+          />
+        )
+      }
+      ListEmptyComponent={query === '' ? null : NoMatches}
+    />
+  );
+}

@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
+import { SPACING } from '../../themes/metrics';
+
+interface ListBodyProps<Item> extends FlatListProps<Item> {
+  /** Above `header`. Hidden while the keyboard is up, to leave room for search results. */
+  summary?: ReactNode;
+  header?: ReactNode;
+}
+
+/** The virtualized, scrolling body of a screen. */
+export function ListBody<Item>({
+  summary,
+  header,
+  ...listProps
+}: ListBodyProps<Item>) {
+  const isKeyboardVisible = useIsKeyboardVisible();
+  return (
+    <FlatList
+      initialNumToRender={8}
+      maxToRenderPerBatch={6}
+      windowSize={3}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {!isKeyboardVisible && summary}
+          {header}
+        </View>
+      }
+      ItemSeparatorComponent={RowGap}
+      {...listProps}
+    />
+  );
+}
+
+function RowGap() {
+  return <View style={styles.gap} />;
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.lg,
+  },
+  header: { gap: SPACING.md, paddingBottom: SPACING.sm },
+  gap: { height: SPACING.sm },
+});

@@ -1,0 +1,49 @@
+import { StyleSheet, View } from 'react-native';
+import { usePalette } from '../../hooks/usePalette';
+import { getInitials } from '../../i18n/names';
+import { RADII } from '../../themes/metrics';
+import type { Tone } from '../../themes/palettes';
+import { ThemedText } from '../text/ThemedText';
+
+interface AvatarProps {
+  name: string;
+  tone?: Tone;
+  isLarge?: boolean;
+}
+
+export function Avatar({
+  name,
+  tone = 'neutral',
+  isLarge = false,
+}: AvatarProps) {
+  const colors = usePalette().tones[tone];
+  return (
+    <View
+      aria-hidden
+      style={[
+        styles.avatar,
+        isLarge && styles.large,
+        { backgroundColor: colors.tint },
+      ]}
+    >
+      <ThemedText
+        variant={isLarge ? 'title' : 'smallLabel'}
+        color={colors.text}
+        allowFontScaling={false}
+      >
+        {getInitials(name)}
+      </ThemedText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  avatar: {
+    width: 40,
+    height: 40,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.pill,
+  },
+  large: { width: 80, height: 80 },
+});

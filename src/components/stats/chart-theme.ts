@@ -1,0 +1,20 @@
+import type { CartesianChartTheme } from 'react-native-chart-kit/v2';
+import type { Palette } from '../../themes/palettes';
+import { FONTS, TEXT_STYLES } from '../../themes/typography';
+
+/** For a chart on a card. */
+export function createChartTheme(palette: Palette): CartesianChartTheme {
+  return {
+    background: palette.card,
+    plotBackground: palette.card,
+    grid: palette.border,
+    axis: palette.border,
+    text: palette.text,
+    mutedText: palette.mutedText,
+    series: [palette.tones.positive.solid, palette.tones.negative.solid],
+    typography: {
+      fontFamily: FONTS.regular,
+      axisLabelSize: TEXT_STYLES.chip.fontSize,
+    },
+  };
+}
