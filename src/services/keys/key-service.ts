@@ -3,7 +3,10 @@ import type { AccountKeys } from '../../domain/api';
 import type { GroupKeys } from '../../domain/mesh/keys';
 import type { Membership } from '../../domain/models';
 import { createAppSelector } from '../../redux/selectors/create-selector';
-import { selectActiveMemberships } from '../../redux/selectors/group-selectors';
+import {
+  selectActiveMemberships,
+  selectHasLoadedGroups,
+} from '../../redux/selectors/group-selectors';
 import { statusChanged } from '../../redux/slices/status-slice';
 import { createRandomId, type AccountContext } from '../context';
 import { createEmitter } from '../emitter';
@@ -105,13 +108,16 @@ export async function createKeyService(
 
   const fetcher = createRetryingTask(
     context,
-    () => keys?.fingerprint !== getFingerprint(),
+    () =>
+      selectHasLoadedGroups(store.getState()) &&
+      keys?.fingerprint !== getFingerprint(),
     () => fetchKeys(false),
   );
   scope.watch(selectKeyFingerprint, () => {
     publishKeys();
     fetcher.trigger();
   });
+  scope.watch(selectHasLoadedGroups, fetcher.trigger);
 
   function listGroupKeys(): GroupKeys[] {
     const { ownMemberships } = store.getState().cache;
