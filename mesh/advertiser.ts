@@ -1,17 +1,16 @@
 import type { Clock } from '../src/device/clock';
-import type { ServiceUuid } from './radio';
+import type { Radio, ServiceUuid } from './radio';
 import { Timer } from './timer';
 
 export interface AdvertiserOptions {
   clock: Clock;
+  radio: Radio;
   /** Returns null when there is nothing to send. */
   takeNextUuid(): ServiceUuid | null;
   getBurstMs(): number;
-  startAdvert(uuid: ServiceUuid): void;
-  stopAdvert(): void;
 }
 
-/** Sends frames one after another on a carrier that holds one at a time. */
+/** Sends frames in consecutive bursts, since the radio advertises one UUID at a time. */
 export class Advertiser {
   private readonly options: AdvertiserOptions;
   private readonly burstTimer: Timer;
@@ -52,9 +51,9 @@ export class Advertiser {
     }
     this.currentUuid = uuid;
     if (uuid === null) {
-      this.options.stopAdvert();
+      this.options.radio.stopAdvertising();
     } else {
-      this.options.startAdvert(uuid);
+      this.options.radio.startAdvertising(uuid);
     }
   }
 }

@@ -9,14 +9,21 @@ import { ChunkSchedule } from './chunk-schedule';
 import type { ChunkFrame } from './frame';
 import { getPageIndex, PageSet } from './page-set';
 
-/** What this phone knows of the data that spreads from the lead: the call, pages and result. */
+type ChunkKind = ChunkFrame['kind'];
+type Carrier = 'bluetooth' | 'network';
+
+function createSchedules(): Record<Carrier, ChunkSchedule> {
+  return { bluetooth: new ChunkSchedule(), network: new ChunkSchedule() };
+}
+
+/** This phone's copy of the data that spreads from the lead: the call, pages and result. */
 export class Downlink {
-  readonly pages = new PageSet();
   readonly result = new PartialResult();
+  private readonly pages = new PageSet();
   private readonly stores = { page: this.pages, result: this.result };
   private readonly schedules = {
-    page: new ChunkSchedule(),
-    result: new ChunkSchedule(),
+    page: createSchedules(),
+    result: createSchedules(),
   };
   private readonly clock: Clock;
   private readonly call: MeshCall;
@@ -41,7 +48,8 @@ export class Downlink {
   }
 
   getPendingCount(): number {
-    return this.hopsToLead === 0
+    const isLead = this.hopsToLead === 0;
+    return isLead
       ? this.call.pendingCount - this.pages.getMemberCount()
       : this.lowestPendingCount;
   }
@@ -51,25 +59,22 @@ export class Downlink {
     return Math.max(this.call.pendingCount, this.pages.getMemberCount());
   }
 
-  /** Returns true if the frame added to the pages or the result. */
-  mergeFrame(frame: MeshCall | ChunkFrame): boolean {
-    this.hopsToLead = Math.min(this.hopsToLead, frame.hopCount);
-    if (frame.kind === 'call') {
-      this.lowestPendingCount = Math.min(
-        this.lowestPendingCount,
-        frame.pendingCount,
-      );
-      return false;
-    }
-    return this.addChunk(frame.kind, frame.index, frame.chunk);
+  isConfirmed(memberNumber: number): boolean {
+    return this.pages.hasMember(memberNumber);
   }
 
-  /** Also gives the member's page priority, whether or not the bit was set before. */
   confirmMember(memberNumber: number): void {
-    if (!this.pages.hasMember(memberNumber)) {
+    if (!this.isConfirmed(memberNumber)) {
       this.pages.addMember(memberNumber);
+      this.repeatConfirmation(memberNumber);
     }
-    this.schedules.page.prioritizeIndex(getPageIndex(memberNumber));
+  }
+
+  /** Gives priority to the page of a confirmed member, whose phone has not seen it. */
+  repeatConfirmation(memberNumber: number): void {
+    if (this.isConfirmed(memberNumber)) {
+      this.prioritizeChunk('page', getPageIndex(memberNumber));
+    }
   }
 
   setResult(sealedResult: string): void {
@@ -78,6 +83,18 @@ export class Downlink {
     );
   }
 
+  mergeCall({ hopCount, pendingCount }: MeshCall): void {
+    this.hopsToLead = Math.min(this.hopsToLead, hopCount);
+    this.lowestPendingCount = Math.min(this.lowestPendingCount, pendingCount);
+  }
+
+  /** Returns true if the frame added to the pages or the result. */
+  mergeChunk({ hopCount, kind, index, chunk }: ChunkFrame): boolean {
+    this.hopsToLead = Math.min(this.hopsToLead, hopCount);
+    return this.addChunk(kind, index, chunk);
+  }
+
+  /** Returns null at the hop limit and after the deadline. */
   createCall(): MeshCall | null {
     const elapsedMs = this.getElapsedMs();
     const hopCount = this.hopsToLead + 1;
@@ -88,27 +105,29 @@ export class Downlink {
     return { ...this.call, hopCount, elapsedMs, pendingCount };
   }
 
-  takeNextChunk(kind: ChunkFrame['kind']): ChunkFrame | null {
-    const index = this.schedules[kind].takeNextIndex();
-    return index === undefined ? null : this.createChunkFrame(kind, index);
-  }
-
-  createChunkFrame(kind: ChunkFrame['kind'], index: number): ChunkFrame | null {
+  /** Chunks have no hop limit; their hop count only tells the receiver its distance. */
+  createChunkFrame(kind: ChunkKind, index: number): ChunkFrame | null {
     const { groupId, roundId } = this.call;
     const hopCount = Math.min(this.hopsToLead + 1, MAX_HOP_COUNT);
     const chunk = this.stores[kind].getChunk(index);
     return chunk ? { kind, groupId, roundId, hopCount, index, chunk } : null;
   }
 
-  private addChunk(
-    kind: ChunkFrame['kind'],
-    index: number,
-    chunk: string,
-  ): boolean {
+  takeNextChunk(kind: ChunkKind, carrier: Carrier): ChunkFrame | null {
+    const index = this.schedules[kind][carrier].takeNextIndex();
+    return index === undefined ? null : this.createChunkFrame(kind, index);
+  }
+
+  private addChunk(kind: ChunkKind, index: number, chunk: string): boolean {
     const isNew = this.stores[kind].addChunk(index, chunk);
     if (isNew) {
-      this.schedules[kind].prioritizeIndex(index);
+      this.prioritizeChunk(kind, index);
     }
     return isNew;
+  }
+
+  private prioritizeChunk(kind: ChunkKind, index: number): void {
+    this.schedules[kind].bluetooth.prioritizeIndex(index);
+    this.schedules[kind].network.prioritizeIndex(index);
   }
 }

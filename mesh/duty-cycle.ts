@@ -2,12 +2,14 @@ import {
   CONFIRMED_LISTENER_COUNT,
   DUTY_TERM_MS,
   LISTEN_WINDOW_MS,
+  LOW_TRAFFIC_REPORT_COUNT,
   MAX_LISTEN_GAP_MS,
   MIN_CONFIRMED_GAP_MS,
   NEARBY_RELAY_RSSI_DBM,
   RANDOM_RELAY_COUNT,
   UNCONFIRMED_LISTENER_COUNT,
 } from './constants';
+import type { Frame } from './frame';
 import type { MeshContext } from './mesh-context';
 import { getJitterFactor } from './random-range';
 import { Timer } from './timer';
@@ -35,6 +37,7 @@ export class DutyCycle {
   private readonly timer: Timer;
   private isInTerm = false;
   private nearbyRelayHeardAt = -Infinity;
+  private checkInReportCount = 0;
 
   constructor(context: MeshContext, inputs: DutyInputs) {
     this.context = context;
@@ -47,7 +50,8 @@ export class DutyCycle {
     if (this.isRandomlySelected()) {
       this.startTerm();
     } else {
-      this.startGap(this.context.getRandomInRange(0, 1));
+      const { getRandomInRange } = this.context;
+      this.startGap(getRandomInRange(0, this.getUnconfirmedGapMs()));
     }
   }
 
@@ -60,20 +64,23 @@ export class DutyCycle {
     return this.isInTerm;
   }
 
-  recordRelayHeard(rssi: number | null): void {
-    if (rssi !== null && rssi >= NEARBY_RELAY_RSSI_DBM) {
+  recordReport(frame: Frame, rssi: number | null): void {
+    if (frame.hopCount === 1) {
+      this.checkInReportCount += frame.kind === 'checkIn' ? 1 : 0;
+    } else if (rssi !== null && rssi >= NEARBY_RELAY_RSSI_DBM) {
       this.nearbyRelayHeardAt = this.context.clock.getMonotonicTime();
     }
   }
 
-  private chooseNextPhase(): void {
+  private startNextPhase(): void {
     const { clock, radio, getRandomInRange } = this.context;
-    const silenceMs = clock.getMonotonicTime() - this.nearbyRelayHeardAt;
-    const isNeeded = silenceMs > LISTEN_WINDOW_MS || this.isRandomlySelected();
-    if (isNeeded && radio.getState().canAdvertise) {
+    const isCovered =
+      clock.getMonotonicTime() - this.nearbyRelayHeardAt <= LISTEN_WINDOW_MS;
+    const { canAdvertise } = radio.getState();
+    if (canAdvertise && (!isCovered || this.isRandomlySelected())) {
       this.startTerm();
     } else {
-      this.startGap(getJitterFactor(getRandomInRange));
+      this.startGap(this.getMeanGapMs() * getJitterFactor(getRandomInRange));
     }
   }
 
@@ -84,33 +91,42 @@ export class DutyCycle {
 
   private startTerm(): void {
     this.isInTerm = true;
-    this.scanFor(DUTY_TERM_MS * getJitterFactor(this.context.getRandomInRange));
+    const jitterFactor = getJitterFactor(this.context.getRandomInRange);
+    this.startScan(DUTY_TERM_MS * jitterFactor);
     this.context.requestBurst();
   }
 
-  private startGap(gapFactor: number): void {
+  private startGap(gapMs: number): void {
     this.isInTerm = false;
-    const gapMs = this.getMeanGapMs() * gapFactor;
     if (gapMs <= 0) {
-      this.scanFor(LISTEN_WINDOW_MS);
+      this.startScan(LISTEN_WINDOW_MS);
       return;
     }
     this.context.scanner.releaseScan(this);
-    this.timer.schedule(() => this.scanFor(LISTEN_WINDOW_MS), gapMs);
+    this.timer.schedule(() => this.startScan(LISTEN_WINDOW_MS), gapMs);
+  }
+
+  private startScan(durationMs: number): void {
+    this.checkInReportCount = 0;
+    this.context.scanner.acquireScan(this, () =>
+      this.timer.schedule(() => this.startNextPhase(), durationMs),
+    );
   }
 
   private getMeanGapMs(): number {
-    const { inputs } = this;
-    if (inputs.isAwaitingConfirmation()) {
-      return computeGapMs(inputs.getPendingCount(), UNCONFIRMED_LISTENER_COUNT);
+    if (!this.inputs.isAwaitingConfirmation()) {
+      const groupSize = this.inputs.getGroupSize();
+      const gapMs = computeGapMs(groupSize, CONFIRMED_LISTENER_COUNT);
+      return Math.max(gapMs, MIN_CONFIRMED_GAP_MS);
     }
-    const gapMs = computeGapMs(inputs.getGroupSize(), CONFIRMED_LISTENER_COUNT);
-    return Math.max(gapMs, MIN_CONFIRMED_GAP_MS);
+    // Low traffic means that most pending members are absent, so few phones compete to scan.
+    return this.checkInReportCount < LOW_TRAFFIC_REPORT_COUNT
+      ? 0
+      : this.getUnconfirmedGapMs();
   }
 
-  private scanFor(durationMs: number): void {
-    this.context.scanner.acquireScan(this, () =>
-      this.timer.schedule(() => this.chooseNextPhase(), durationMs),
-    );
+  private getUnconfirmedGapMs(): number {
+    const pendingCount = this.inputs.getPendingCount();
+    return computeGapMs(pendingCount, UNCONFIRMED_LISTENER_COUNT);
   }
 }

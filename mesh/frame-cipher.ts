@@ -2,12 +2,7 @@ import { ecb } from '@noble/ciphers/aes.js';
 import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
 import type { MeshGroup } from '../src/device/mesh-transport';
 import { DECODE_CACHE_CAPACITY } from './constants';
-import {
-  decodeFrame,
-  encodeFrame,
-  type DecodedFrame,
-  type Frame,
-} from './frame';
+import { decodeFrame, encodeFrame, type Frame } from './frame';
 import type { ServiceUuid } from './radio';
 
 const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
@@ -32,7 +27,7 @@ export class FrameCipher {
   private keysByGroupId = new Map<string, Uint8Array>();
   private openRounds: readonly OpenRound[] = [];
   /** A scanner reports each UUID many times. Null marks a foreign one. */
-  private readonly cache = new Map<ServiceUuid, DecodedFrame | null>();
+  private readonly cache = new Map<ServiceUuid, Frame | null>();
 
   constructor(isIos: boolean) {
     this.isIos = isIos;
@@ -61,7 +56,7 @@ export class FrameCipher {
   }
 
   /** Returns null for any string that is not a frame of this phone's groups. */
-  decryptFrame(uuid: string): DecodedFrame | null {
+  decryptFrame(uuid: string): Frame | null {
     const cached = this.cache.get(uuid);
     if (cached !== undefined) {
       return cached;
@@ -72,30 +67,27 @@ export class FrameCipher {
     if (this.cache.size >= DECODE_CACHE_CAPACITY) {
       this.cache.clear();
     }
-    const decoded = this.tryEachKey(hexToBytes(uuid.replace(/-/g, '')));
-    this.cache.set(uuid, decoded);
-    return decoded;
+    const frame = this.tryEachKey(hexToBytes(uuid.replace(/-/g, '')));
+    this.cache.set(uuid, frame);
+    return frame;
   }
 
-  private tryEachKey(ciphertext: Uint8Array): DecodedFrame | null {
+  private tryEachKey(ciphertext: Uint8Array): Frame | null {
     // Most frames belong to a group with an open round, so those keys come first.
     const groupIds = new Set([
       ...this.openRounds.map(round => round.groupId),
       ...this.keysByGroupId.keys(),
     ]);
     for (const groupId of groupIds) {
-      const decoded = this.tryGroupKey(ciphertext, groupId);
-      if (decoded) {
-        return decoded;
+      const frame = this.tryGroupKey(ciphertext, groupId);
+      if (frame) {
+        return frame;
       }
     }
     return null;
   }
 
-  private tryGroupKey(
-    ciphertext: Uint8Array,
-    groupId: string,
-  ): DecodedFrame | null {
+  private tryGroupKey(ciphertext: Uint8Array, groupId: string): Frame | null {
     const key = this.keysByGroupId.get(groupId);
     if (!key) {
       return null;

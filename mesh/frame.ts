@@ -1,5 +1,6 @@
 import { bytesToHex, createView, hexToBytes } from '@noble/hashes/utils.js';
 import type {
+  FrameHeader,
   MeshCall,
   MeshCheckIn,
   MeshStop,
@@ -12,22 +13,15 @@ import {
 } from '../src/domain/mesh/round-secret';
 
 /** One page of confirmation bits, or one chunk of the sealed result. */
-export interface ChunkFrame {
+export interface ChunkFrame extends FrameHeader {
   kind: 'page' | 'result';
-  groupId: string;
   roundId: string;
-  hopCount: number;
   index: number;
   /** Hexadecimal, `CHUNK_BYTES` long. */
   chunk: string;
 }
 
 export type Frame = MeshCall | MeshCheckIn | MeshStop | ChunkFrame;
-
-export interface DecodedFrame {
-  frame: Frame;
-  isFromIos: boolean;
-}
 
 export const FRAME_BYTES = 16;
 export const CHUNK_BYTES = 10;
@@ -163,12 +157,12 @@ export function decodeFrame(
   bytes: Uint8Array,
   groupId: string,
   openRoundIds: readonly string[],
-): DecodedFrame | null {
+): Frame | null {
   const tag = bytesToHex(bytes.slice(TAG_OFFSET, TAG_OFFSET + ROUND_ID_BYTES));
   if (tag !== PROTOCOL_TAG && !openRoundIds.includes(tag)) {
     return null;
   }
   const frame = decodeBody(bytes, groupId, tag === PROTOCOL_TAG ? null : tag);
   const isFromIos = (createView(bytes).getUint8(0) & FROM_IOS_BIT) !== 0;
-  return frame && { frame, isFromIos };
+  return frame && { ...frame, isFromIos };
 }

@@ -9,6 +9,6 @@ export interface MeshContext {
   radio: Pick<Radio, 'platform' | 'getState'>;
   scanner: Scanner;
   getRandomInRange: RandomRange;
-  /** Tells the carriers that a frame may be ready to send. */
+  /** Tells the advertiser that a frame may be ready to send. */
   requestBurst(): void;
 }

@@ -16,7 +16,7 @@ import { Advertiser } from './advertiser';
 import { BurstPacer } from './burst-pacer';
 import { CallListener } from './call-listener';
 import { BEACON_INTERVAL_MS, MAX_BURST_MS, MIN_BURST_MS } from './constants';
-import type { DecodedFrame, Frame } from './frame';
+import type { Frame } from './frame';
 import { FrameCipher } from './frame-cipher';
 import type { LocalNetwork } from './local-network';
 import type { MeshContext } from './mesh-context';
@@ -62,10 +62,9 @@ class RadioMeshTransport implements MeshTransport {
     this.cipher = cipher;
     this.advertiser = new Advertiser({
       clock,
+      radio,
       takeNextUuid: () => this.takeNextUuid(),
       getBurstMs: () => getRandomInRange(MIN_BURST_MS, MAX_BURST_MS),
-      startAdvert: uuid => radio.startAdvertising(uuid),
-      stopAdvert: () => radio.stopAdvertising(),
     });
     this.context = {
       clock,
@@ -84,7 +83,7 @@ class RadioMeshTransport implements MeshTransport {
         context: this.context,
         cipher,
         getChannels: () => this.channels,
-        onFrame: decoded => this.receiveFrame(decoded, null),
+        onFrame: frame => this.receiveFrame(frame, null),
       });
     radio.onStateChange(() => this.updateCarriers());
     lifecycle.onChange(() => this.updateCarriers());
@@ -123,10 +122,13 @@ class RadioMeshTransport implements MeshTransport {
   }
 
   openRound(call: MeshCall, role: MeshRole): MeshRound {
+    const { groupId, roundId } = call;
     const channel: RoundChannel = new RoundChannel({
       context: this.context,
       call,
       role,
+      onChunkAdded: kind =>
+        this.emitMessage({ kind: `${kind}Update`, groupId, roundId }),
       onCaptureClosed: () => this.updateCarriers(),
       onDisposed: () => {
         this.sources.delete(channel);
@@ -196,31 +198,15 @@ class RadioMeshTransport implements MeshTransport {
     return null;
   }
 
-  private receiveFrame(
-    decoded: DecodedFrame | null,
-    rssi: number | null,
-  ): void {
-    if (!decoded) {
+  private receiveFrame(frame: Frame | null, rssi: number | null): void {
+    if (!frame) {
       return;
     }
-    const { frame } = decoded;
-    const channels = this.findChannels(frame);
-    if (
-      frame.kind === 'call' ||
-      frame.kind === 'checkIn' ||
-      frame.kind === 'stop'
-    ) {
+    for (const channel of this.findChannels(frame)) {
+      channel.receiveFrame(frame, rssi);
+    }
+    if (!('chunk' in frame)) {
       this.emitMessage(frame);
-    }
-    if (frame.kind === 'call' && channels.length === 0 && decoded.isFromIos) {
-      this.findChannels(frame).forEach(channel => channel.bridgeCall());
-    }
-    for (const channel of channels) {
-      if (channel.receiveFrame(decoded, rssi)) {
-        const { groupId, roundId } = channel;
-        const kind = frame.kind === 'page' ? 'pageUpdate' : 'resultUpdate';
-        this.emitMessage({ kind, groupId, roundId });
-      }
     }
   }
 

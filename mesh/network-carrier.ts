@@ -1,5 +1,5 @@
 import { NETWORK_PUBLISH_INTERVAL_MS } from './constants';
-import type { DecodedFrame, Frame } from './frame';
+import type { Frame } from './frame';
 import type { FrameCipher } from './frame-cipher';
 import type { LocalNetwork } from './local-network';
 import type { MeshContext } from './mesh-context';
@@ -11,7 +11,7 @@ export interface NetworkCarrierOptions {
   context: MeshContext;
   cipher: FrameCipher;
   getChannels(): readonly { takeNetworkFrame(): Frame | null }[];
-  onFrame(decoded: DecodedFrame): void;
+  onFrame(frame: Frame): void;
 }
 
 /** Calls and beacons are evidence of proximity, which a network does not give. */
@@ -51,9 +51,9 @@ export class NetworkCarrier {
   }
 
   private receiveUuid(uuid: ServiceUuid): void {
-    const decoded = this.options.cipher.decryptFrame(uuid);
-    if (decoded && !isBluetoothOnly(decoded.frame)) {
-      this.options.onFrame(decoded);
+    const frame = this.options.cipher.decryptFrame(uuid);
+    if (frame && !isBluetoothOnly(frame)) {
+      this.options.onFrame(frame);
     }
   }
 

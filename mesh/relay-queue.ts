@@ -10,6 +10,10 @@ import type { RandomRange } from './random-range';
 /** A frame that travels toward the lead. */
 export type UplinkFrame = MeshCheckIn | MeshStop;
 
+export function incrementHopCount(frame: UplinkFrame): UplinkFrame {
+  return { ...frame, hopCount: frame.hopCount + 1 };
+}
+
 interface Entry {
   /** The received copy with the lowest hop count. */
   frame: UplinkFrame;
@@ -41,9 +45,9 @@ export class RelayQueue {
   }
 
   /** Moves a frame that another phone has just relayed to the back of the queue. */
-  deferFrame(frame: UplinkFrame): void {
+  deferIfRelayed(frame: UplinkFrame): void {
     const entry = this.entries.get(frame.proof);
-    if (entry) {
+    if (entry && frame.hopCount > 1) {
       entry.priority = this.clock.getMonotonicTime();
     }
   }
@@ -71,7 +75,7 @@ export class RelayQueue {
     if (entry.remainingAttemptCount === 0) {
       this.entries.delete(entry.frame.proof);
     }
-    return { ...entry.frame, hopCount: entry.frame.hopCount + 1 };
+    return incrementHopCount(entry.frame);
   }
 
   private insertEntry(frame: UplinkFrame): void {

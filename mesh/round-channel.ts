@@ -5,23 +5,19 @@ import type {
 } from '../src/device/mesh-transport';
 import { MAX_HOP_COUNT } from '../src/domain/limits';
 import type { PartialResult } from '../src/domain/mesh/partial-result';
-import { BurstPacer } from './burst-pacer';
-import {
-  BRIDGE_QUEUE_CAPACITY,
-  CHECK_IN_SPREAD_MS,
-  DUTY_SLOTS,
-  MIN_CHECK_IN_INTERVAL_MS,
-} from './constants';
+import { DUTY_SLOTS } from './constants';
 import { Downlink } from './downlink';
 import { DutyCycle } from './duty-cycle';
-import type { DecodedFrame, Frame } from './frame';
+import type { ChunkFrame, Frame } from './frame';
 import type { MeshContext } from './mesh-context';
-import { RelayQueue, type UplinkFrame } from './relay-queue';
+import { incrementHopCount, type UplinkFrame } from './relay-queue';
+import { Uplink } from './uplink';
 
 export interface RoundChannelOptions {
   context: MeshContext;
   call: MeshCall;
   role: MeshRole;
+  onChunkAdded(kind: ChunkFrame['kind']): void;
   onCaptureClosed(): void;
   onDisposed(): void;
 }
@@ -34,38 +30,32 @@ export class RoundChannel implements MeshRound {
   private readonly options: RoundChannelOptions;
   private readonly context: MeshContext;
   private readonly downlink: Downlink;
+  private readonly uplink: Uplink;
   private readonly dutyCycle: DutyCycle;
-  private readonly relayQueue: RelayQueue;
-  private readonly pacer: BurstPacer;
-  private ownFrame: UplinkFrame | null = null;
-  private bridgeQueue: Frame[] = [];
+  private bridgedFrame: Frame | null = null;
   private slotIndex = 0;
   private isClosed = false;
 
   constructor(options: RoundChannelOptions) {
     const { context, call } = options;
-    const downlink = new Downlink(context.clock, call);
     this.groupId = call.groupId;
     this.roundId = call.roundId;
-    this.result = downlink.result;
     this.options = options;
     this.context = context;
-    this.downlink = downlink;
-    this.relayQueue = new RelayQueue(context.clock, context.getRandomInRange);
-    this.pacer = new BurstPacer(context, () =>
-      Math.max(this.getSpreadMs(), MIN_CHECK_IN_INTERVAL_MS),
-    );
+    this.downlink = new Downlink(context.clock, call);
+    this.result = this.downlink.result;
+    this.uplink = new Uplink(context, this.downlink);
     this.dutyCycle = new DutyCycle(context, {
-      getGroupSize: () => downlink.getGroupSize(),
-      getPendingCount: () => downlink.getPendingCount(),
-      isAwaitingConfirmation: () => !this.isClosed && !this.isOwnConfirmed,
+      getGroupSize: () => this.downlink.getGroupSize(),
+      getPendingCount: () => this.downlink.getPendingCount(),
+      isAwaitingConfirmation: () => this.uplink.getOwnFrame() !== null,
     });
   }
-  private isOwnConfirmed = false;
 
   start(): void {
     if (this.options.role === 'attendee') {
       this.dutyCycle.start();
+      this.bridgeFrame(this.options.call, this.downlink.createCall());
     } else {
       this.context.scanner.acquireScan(this);
     }
@@ -76,24 +66,17 @@ export class RoundChannel implements MeshRound {
   }
 
   isConfirmed(memberNumber: number): boolean {
-    return this.downlink.pages.hasMember(memberNumber);
+    return this.downlink.isConfirmed(memberNumber);
   }
 
   confirmMembers(memberNumbers: readonly number[]): void {
     memberNumbers.forEach(number => this.downlink.confirmMember(number));
-    this.dropConfirmedFrames();
+    this.uplink.dropConfirmedFrames();
     this.context.requestBurst();
   }
 
-  /** The first bursts of a room are spread over the start of the round. */
   setOwnFrame(frame: UplinkFrame | null): void {
-    this.ownFrame = frame;
-    if (frame && !this.isClosed) {
-      const remainingMs = this.getSpreadMs() - this.downlink.getElapsedMs();
-      this.pacer.scheduleBurst(this.context.getRandomInRange(0, remainingMs));
-    } else {
-      this.pacer.stop();
-    }
+    this.uplink.setOwnFrame(this.isClosed ? null : frame);
   }
 
   requestStop(proof: string): void {
@@ -103,7 +86,6 @@ export class RoundChannel implements MeshRound {
 
   closeCapture(): void {
     this.isClosed = true;
-    this.bridgeQueue = [];
     this.setOwnFrame(null);
     this.options.onCaptureClosed();
     this.updateResultScan();
@@ -116,123 +98,129 @@ export class RoundChannel implements MeshRound {
   }
 
   dispose(): void {
-    this.pacer.stop();
+    this.setOwnFrame(null);
     this.options.onDisposed();
     this.dutyCycle.stop();
     this.context.scanner.releaseScan(this);
   }
 
-  /** Returns true if the frame added to the pages or the result. */
-  receiveFrame(
-    { frame, isFromIos }: DecodedFrame,
-    rssi: number | null,
-  ): boolean {
-    if (frame.hopCount > 1) {
-      this.dutyCycle.recordRelayHeard(rssi);
+  receiveFrame(frame: Frame, rssi: number | null): void {
+    this.dutyCycle.recordReport(frame, rssi);
+    if (frame.kind === 'checkIn') {
+      this.downlink.repeatConfirmation(frame.memberNumber);
     }
-    if (frame.kind === 'checkIn' || frame.kind === 'stop') {
-      this.observeUplinkFrame(frame);
-      return false;
+    // The lead is the end of the uplink and the only source of the downlink.
+    if (this.options.role === 'lead') {
+      return;
     }
-    // The lead is the source of this data, so it accepts none from the air.
-    if (this.options.role === 'lead' || !this.downlink.mergeFrame(frame)) {
-      return false;
-    }
-    if (frame.kind !== 'call' && isFromIos) {
-      this.bridgeFrame(this.downlink.createChunkFrame(frame.kind, frame.index));
-    }
-    this.dropConfirmedFrames();
-    this.updateResultScan();
-    this.context.requestBurst();
-    return true;
-  }
-
-  bridgeCall(): void {
-    this.bridgeFrame(this.downlink.createCall());
-  }
-
-  private bridgeFrame(frame: Frame | null): void {
-    if (
-      frame &&
-      this.context.radio.platform === 'android' &&
-      !this.isOnDuty() &&
-      this.bridgeQueue.length < BRIDGE_QUEUE_CAPACITY
-    ) {
-      this.bridgeQueue.push(frame);
-      this.context.requestBurst();
+    switch (frame.kind) {
+      case 'call':
+        return this.downlink.mergeCall(frame);
+      case 'checkIn':
+        return this.uplink.relayQueue.deferIfRelayed(frame);
+      case 'stop':
+        return this.relayFrame(frame);
+      case 'page':
+      case 'result':
+        return this.receiveChunk(frame);
     }
   }
 
   relayFrame(frame: UplinkFrame): void {
     // When the lead cannot scan, the target is a co-admin at an unknown distance.
-    const remainingHops = this.options.call.canLeadScan
+    const remainingHopCount = this.options.call.canLeadScan
       ? this.downlink.getHopsToLead()
       : 1;
     if (
-      this.isOnDuty() &&
-      frame.hopCount + remainingHops <= MAX_HOP_COUNT &&
-      !this.isFrameConfirmed(frame)
+      frame.hopCount + remainingHopCount > MAX_HOP_COUNT ||
+      this.uplink.isFrameConfirmed(frame) ||
+      this.isClosed
     ) {
-      this.relayQueue.addFrame(frame);
+      return;
+    }
+    if (this.isOnDuty()) {
+      this.uplink.relayQueue.addFrame(frame);
       this.context.requestBurst();
+    } else {
+      this.bridgeFrame(frame, incrementHopCount(frame));
     }
   }
 
   takeBluetoothFrame(): Frame | null {
-    if (this.pacer.takeBurst()) {
-      return this.ownFrame;
-    }
-    if (!this.isOnDuty()) {
-      return this.bridgeQueue.shift() ?? null;
-    }
-    return this.isClosed
-      ? this.downlink.takeNextChunk('result')
-      : this.takeDutyFrame();
+    return (
+      this.uplink.takeDueOwnFrame() ??
+      this.takeBridgedFrame() ??
+      (this.isOnDuty() ? this.takeDutyFrame() : null)
+    );
   }
 
+  /** Every peer on a network receives a frame directly, so attendees repeat nothing there. */
   takeNetworkFrame(): Frame | null {
-    return this.ownFrame;
+    const ownFrame = this.uplink.getOwnFrame();
+    if (ownFrame || this.options.role === 'attendee') {
+      return ownFrame;
+    }
+    const kind = this.isClosed ? 'result' : 'page';
+    return this.downlink.takeNextChunk(kind, 'network');
+  }
+
+  private receiveChunk(frame: ChunkFrame): void {
+    if (!this.downlink.mergeChunk(frame)) {
+      return;
+    }
+    const { kind, index } = frame;
+    this.uplink.dropConfirmedFrames();
+    this.bridgeFrame(frame, this.downlink.createChunkFrame(kind, index));
+    this.updateResultScan();
+    this.context.requestBurst();
+    this.options.onChunkAdded(kind);
+  }
+
+  /**
+   * Only one or two Androids get a report of an iPhone's packet, however many scan.
+   * Those that do forward it once, even off duty, in an advert that all phones can hear.
+   */
+  private bridgeFrame(received: Frame, forwarded: Frame | null): void {
+    const isAndroid = this.context.radio.platform === 'android';
+    if (received.isFromIos && isAndroid && !this.isOnDuty()) {
+      this.bridgedFrame = forwarded;
+      this.context.requestBurst();
+    }
+  }
+
+  private takeBridgedFrame(): Frame | null {
+    const frame = this.bridgedFrame;
+    this.bridgedFrame = null;
+    return frame;
   }
 
   private takeDutyFrame(): Frame | null {
-    for (let attempt = 0; attempt < DUTY_SLOTS.length; attempt += 1) {
-      const slot = DUTY_SLOTS[this.slotIndex];
-      this.slotIndex = (this.slotIndex + 1) % DUTY_SLOTS.length;
-      const frame =
-        slot === 'call'
-          ? this.downlink.createCall()
-          : slot === 'page'
-            ? this.downlink.takeNextChunk('page')
-            : this.relayQueue.takeNextFrame();
-      if (frame) {
-        return frame;
-      }
+    if (this.isClosed) {
+      return this.downlink.takeNextChunk('result', 'bluetooth');
     }
-    return null;
+    let frame: Frame | null = null;
+    for (let count = 0; !frame && count < DUTY_SLOTS.length; count += 1) {
+      frame = this.takeNextSlotFrame();
+    }
+    return frame;
   }
 
-  private observeUplinkFrame(frame: UplinkFrame): void {
-    if (frame.hopCount > 1) {
-      this.relayQueue.deferFrame(frame);
+  private takeNextSlotFrame(): Frame | null {
+    const slot = DUTY_SLOTS[this.slotIndex];
+    this.slotIndex = (this.slotIndex + 1) % DUTY_SLOTS.length;
+    if (slot === 'call') {
+      return this.downlink.createCall();
     }
-    if (frame.kind === 'stop') {
-      if (this.options.role !== 'lead') {
-        this.relayFrame(frame);
-      }
-    } else if (this.isConfirmed(frame.memberNumber)) {
-      // The sender has missed the page.
-      this.downlink.confirmMember(frame.memberNumber);
-    }
+    return slot === 'page'
+      ? this.downlink.takeNextChunk('page', 'bluetooth')
+      : this.uplink.relayQueue.takeNextFrame();
   }
 
-  private dropConfirmedFrames(): void {
-    this.relayQueue.removeFrames(frame => this.isFrameConfirmed(frame));
-    if (this.ownFrame && this.isFrameConfirmed(this.ownFrame)) {
-      this.isOwnConfirmed = true;
-      this.setOwnFrame(null);
-    }
+  private isOnDuty(): boolean {
+    return this.options.role !== 'attendee' || this.dutyCycle.isOnDuty();
   }
 
+  /** After the close, scans continuously until the whole result has arrived. */
   private updateResultScan(): void {
     if (!this.isClosed) {
       return;
@@ -242,19 +230,5 @@ export class RoundChannel implements MeshRound {
     } else {
       this.context.scanner.releaseScan(this);
     }
-  }
-
-  private isFrameConfirmed(frame: UplinkFrame): boolean {
-    return frame.kind === 'checkIn' && this.isConfirmed(frame.memberNumber);
-  }
-
-  private isOnDuty(): boolean {
-    return this.options.role !== 'attendee' || this.dutyCycle.isOnDuty();
-  }
-
-  private getSpreadMs(): number {
-    return this.ownFrame?.kind === 'checkIn'
-      ? this.downlink.getPendingCount() * CHECK_IN_SPREAD_MS
-      : 0;
   }
 }

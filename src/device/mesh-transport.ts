@@ -16,12 +16,17 @@ export interface MeshGroup {
   groupKey: string;
 }
 
-export interface MeshCall {
-  kind: 'call';
+export interface FrameHeader {
   groupId: string;
-  roundId: string;
-  /** Links between the lead and the receiver; 0 on the lead itself. */
+  /** Links from the origin to the receiver. 0 in the call that a lead opens its round with. */
   hopCount: number;
+  /** Set by the transport on a received frame: an iPhone sent its last hop. */
+  isFromIos?: boolean;
+}
+
+export interface MeshCall extends FrameHeader {
+  kind: 'call';
+  roundId: string;
   roundSecret: string;
   sessionHint: string;
   /** Rounded down in transit, so no phone's deadline precedes the lead's. */
@@ -33,12 +38,10 @@ export interface MeshCall {
   canLeadScan: boolean;
 }
 
-export interface MeshCheckIn {
+export interface MeshCheckIn extends FrameHeader {
   kind: 'checkIn';
-  groupId: string;
   /** Null in a beacon: the check-in of a phone that cannot scan and so has heard no call. */
   roundId: string | null;
-  hopCount: number;
   memberNumber: number;
   generation: number;
   /** The second of the round; in a beacon, the epoch minute modulo 256. */
@@ -47,11 +50,9 @@ export interface MeshCheckIn {
 }
 
 /** A co-admin's request that the lead close the round. */
-export interface MeshStop {
+export interface MeshStop extends FrameHeader {
   kind: 'stop';
-  groupId: string;
   roundId: string;
-  hopCount: number;
   proof: string;
 }
 

@@ -84,7 +84,10 @@ export class FollowerRound extends ActiveRound {
 
   private handleCheckIn(checkIn: MeshCheckIn): void {
     if (checkIn.proof === this.ownCheckIn?.proof) {
-      this.setCheckInState('relayed');
+      // The local network also reports this phone's own frame, with a hop count of 1.
+      if (checkIn.hopCount > 1) {
+        this.setCheckInState('relayed');
+      }
       return;
     }
     if (isAdmin(this.keys)) {
