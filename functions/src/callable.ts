@@ -34,7 +34,7 @@ type Handler<Name extends CallableName, Identity> = (
 ) => Promise<CallableResults[Name]>;
 
 export function allowAnonymous({ rawRequest }: HttpsCall): AnonymousCaller {
-  // Google's front end appends the peer's address; earlier entries are client-supplied.
+  // Google's front end writes the last entry; a client can forge any earlier one.
   const forwardedAddress = rawRequest.get('x-forwarded-for')?.split(',').at(-1);
   return { ipAddress: forwardedAddress?.trim() ?? 'unknown' };
 }

@@ -42,7 +42,7 @@ async function loadSession(
     transaction.getDocument(sessions.doc(sessionId)),
     transaction.getDocument(attendanceSheets.doc(sessionId)),
   ]);
-  if (session && session.groupId !== groupId) {
+  if ([session, sheet].some(stored => stored && stored.groupId !== groupId)) {
     throw new Refusal(
       'forbidden',
       `sessionId ${sessionId} belongs to another group`,
