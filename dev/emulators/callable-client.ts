@@ -1,7 +1,7 @@
-import { getAuthUrl, getCallableUrl } from '../../../dev/emulators/address';
-import { readBackendAddress } from '../../../dev/emulators/environment';
-import { postJson } from '../../../dev/emulators/http';
-import type { CallableName, CallableReply } from '../../../src/domain/api';
+import { getAuthUrl, getCallableUrl } from './address';
+import { readBackendAddress } from './environment';
+import { postJson } from './http';
+import type { CallableName, CallableReply } from '../../src/domain/api';
 
 /** The body of the callable protocol, which has exactly one of the two fields. */
 export interface CallableResponse<Name extends CallableName> {
