@@ -4,7 +4,8 @@ import { usePalette } from '../../hooks/usePalette';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { RADII } from '../../themes/metrics';
 
-const PERIOD_MS = 2400;
+const SPREAD_MS = 1_800;
+const PAUSE_MS = 600;
 
 interface WavesProps {
   /** The scale that each wave reaches as it fades out. */
@@ -22,13 +23,16 @@ export const Waves = memo(function WavesView({ endScales }: WavesProps) {
       return;
     }
     const animation = Animated.loop(
-      Animated.timing(progress, {
-        toValue: 1,
-        duration: PERIOD_MS,
-        easing: Easing.out(Easing.quad),
-        isInteraction: false,
-        useNativeDriver: true,
-      }),
+      Animated.sequence([
+        Animated.timing(progress, {
+          toValue: 1,
+          duration: SPREAD_MS,
+          easing: Easing.out(Easing.quad),
+          isInteraction: false,
+          useNativeDriver: true,
+        }),
+        Animated.delay(PAUSE_MS),
+      ]),
     );
     animation.start();
     return () => animation.reset();

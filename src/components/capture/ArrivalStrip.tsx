@@ -6,17 +6,28 @@ import {
   View,
   type ListRenderItemInfo,
 } from 'react-native';
-import { useLiveCountSnapshot } from '../../hooks/useLiveCountSnapshot';
 import { usePalette } from '../../hooks/usePalette';
 import { formatPersonName } from '../../i18n/person-name';
 import type { Arrival } from '../../redux/selectors/live-count-selectors';
 import { RADII, SPACING } from '../../themes/metrics';
-import type { GroupParams } from '../../types/navigation';
 import { ThemedText } from '../text/ThemedText';
 
-const UPDATE_INTERVAL_MS = 400;
+type ArrivalNameProps = Pick<
+  Arrival,
+  'person' | 'isNewPhone' | 'isMarkedAbsent'
+>;
 
-const getArrivalKey = ({ person }: Arrival) => String(person.memberNumber);
+interface ArrivalStripProps {
+  label: string;
+  arrivals: readonly Arrival[];
+}
+
+export const isFlagged = (arrival: ArrivalNameProps) =>
+  arrival.isNewPhone || arrival.isMarkedAbsent;
+
+// Names are prepended. With keys by member, the list would keep rendering the names that
+// have moved off screen; with keys by index, it only changes the text of the visible cells.
+const getIndexKey = (_arrival: Arrival, index: number) => String(index);
 
 function renderArrival({ item }: ListRenderItemInfo<Arrival>) {
   return (
@@ -28,55 +39,34 @@ function renderArrival({ item }: ListRenderItemInfo<Arrival>) {
   );
 }
 
-/** The names whose phones have been found, latest first. */
-export const ArrivalStrip = memo(function ArrivalStripView({
-  groupId,
-}: GroupParams) {
-  const { t } = useTranslation();
-  const { snapshot } = useLiveCountSnapshot(groupId, UPDATE_INTERVAL_MS);
-  const arrivals = snapshot.arrivals.filter(({ via }) => via === 'checkIn');
-
-  if (arrivals.length === 0) {
-    return (
-      <ThemedText
-        variant="caption"
-        isMuted
-        isCentered
-        style={styles.placeholder}
-      >
-        {t('capture.foundEmpty')}
-      </ThemedText>
-    );
-  }
+export function ArrivalStrip({ label, arrivals }: ArrivalStripProps) {
   return (
-    <FlatList
-      horizontal
-      role="list"
-      aria-label={t('capture.found')}
-      data={arrivals}
-      keyExtractor={getArrivalKey}
-      renderItem={renderArrival}
-      initialNumToRender={5}
-      windowSize={3}
-      showsHorizontalScrollIndicator={false}
-      style={styles.strip}
-      contentContainerStyle={styles.content}
-    />
+    arrivals.length > 0 && (
+      <FlatList
+        horizontal
+        role="list"
+        aria-label={label}
+        data={arrivals}
+        keyExtractor={getIndexKey}
+        renderItem={renderArrival}
+        initialNumToRender={6}
+        windowSize={3}
+        showsHorizontalScrollIndicator={false}
+        style={styles.strip}
+        contentContainerStyle={styles.content}
+      />
+    )
   );
-});
+}
 
-const ArrivalName = memo(function ArrivalNameView({
-  person,
-  isNewPhone,
-  isMarkedAbsent,
-}: Pick<Arrival, 'person' | 'isNewPhone' | 'isMarkedAbsent'>) {
+const ArrivalName = memo(function ArrivalNameView(arrival: ArrivalNameProps) {
   const { t } = useTranslation();
-  const { positive, warning } = usePalette().tones;
-  const colors = isNewPhone || isMarkedAbsent ? warning : positive;
+  const colors =
+    usePalette().tones[isFlagged(arrival) ? 'warning' : 'positive'];
   const parts = [
-    formatPersonName(t, person),
-    isNewPhone && t('capture.newPhone'),
-    isMarkedAbsent && t('capture.markedAbsent'),
+    formatPersonName(t, arrival.person),
+    arrival.isNewPhone && t('capture.newPhone'),
+    arrival.isMarkedAbsent && t('capture.markedAbsent'),
   ];
   return (
     <View
@@ -93,7 +83,6 @@ const ArrivalName = memo(function ArrivalNameView({
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, marginHorizontal: -SPACING.lg },
   content: { paddingStart: SPACING.lg, paddingEnd: SPACING.sm },
-  placeholder: { paddingVertical: SPACING.sm },
   name: {
     marginEnd: SPACING.sm,
     paddingHorizontal: SPACING.md,

@@ -12,7 +12,7 @@ import { ThemedText } from '../text/ThemedText';
 
 const DIAMETER = 232;
 const COMPACT_DIAMETER = 184;
-const WAVE_SCALES = [1.08, 1.17];
+const WAVE_SCALES = [1.07, 1.14];
 
 // Five sixths of a circle of radius 47 in a 100 × 100 view box, open at the bottom.
 const ARC_PATH = 'M26.5 90.7A47 47 0 1 1 73.5 90.7';
@@ -61,7 +61,13 @@ const Countdown = memo(function CountdownView({ endsAt }: CountdownProps) {
   const remainingLength = (ARC_LENGTH * count * 1000) / CAPTURE_WINDOW_MS;
   return (
     <>
-      <Svg aria-hidden viewBox="0 0 100 100" style={StyleSheet.absoluteFill}>
+      <Svg
+        aria-hidden
+        width="100%"
+        height="100%"
+        viewBox="0 0 100 100"
+        style={StyleSheet.absoluteFill}
+      >
         <Path {...ARC_PROPS} stroke={palette.tones.neutral.tint} />
         <Path
           {...ARC_PROPS}
@@ -87,11 +93,12 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     alignItems: 'center',
     justifyContent: 'center',
-    marginVertical: SPACING.lg,
+    marginTop: SPACING.lg,
+    marginBottom: SPACING.md,
   },
   disc: {
-    width: '76%',
-    height: '76%',
+    width: '72%',
+    height: '72%',
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.pill,

@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
 import { useLiveCountValue } from '../../hooks/useLiveCountValue';
 import { usePalette } from '../../hooks/usePalette';
 import { isEveryoneHere } from '../../redux/selectors/live-count-selectors';
@@ -13,11 +14,13 @@ import { Chip } from '../feedback/Chip';
 import { ThemedText } from '../text/ThemedText';
 import { CountdownRing } from './CountdownRing';
 
-/** A longer count does not fit the ring at the display size. */
+/** Larger counts do not fit the ring at the display size. */
 const MAX_DISPLAY_COUNT = 999;
+const MAX_COMPACT_DISPLAY_COUNT = 99;
 
 interface CheckInCountProps {
   groupId: string;
+  manualCount: number;
   color: string;
 }
 
@@ -39,6 +42,7 @@ export const LiveCounter = memo(function LiveCounterView({
       >
         <CheckInCount
           groupId={groupId}
+          manualCount={manualCount}
           color={isComplete ? palette.onAccent : palette.text}
         />
       </CountdownRing>
@@ -59,13 +63,16 @@ export const LiveCounter = memo(function LiveCounterView({
 });
 
 /** The only part of the ring that renders on each check-in. */
-function CheckInCount({ groupId, color }: CheckInCountProps) {
+function CheckInCount({ groupId, manualCount, color }: CheckInCountProps) {
   const { t } = useTranslation();
   const checkInCount = useLiveCountValue(groupId, count => count.checkInCount);
   const attendeeCount = useLiveCountValue(
     groupId,
     count => count.attendeeCount,
   );
+  const maxDisplayCount = useIsCompactHeight()
+    ? MAX_COMPACT_DISPLAY_COUNT
+    : MAX_DISPLAY_COUNT;
   return (
     <View
       accessible
@@ -73,13 +80,23 @@ function CheckInCount({ groupId, color }: CheckInCountProps) {
       aria-label={t('capture.countSummary', { checkInCount, attendeeCount })}
       style={styles.centered}
     >
-      <ThemedText
-        variant={checkInCount > MAX_DISPLAY_COUNT ? 'figure' : 'display'}
-        color={color}
-        style={styles.count}
-      >
-        {checkInCount}
-      </ThemedText>
+      <View style={styles.count}>
+        <ThemedText
+          variant={attendeeCount > maxDisplayCount ? 'figure' : 'display'}
+          color={color}
+        >
+          {checkInCount}
+        </ThemedText>
+        {manualCount > 0 && (
+          <ThemedText
+            variant="heading"
+            color={color}
+            maxFontSizeMultiplier={1.2}
+          >
+            {t('capture.manualCountShort', { count: manualCount })}
+          </ThemedText>
+        )}
+      </View>
       <ThemedText variant="label" color={color} maxFontSizeMultiplier={1.4}>
         {t('capture.ofTotal', { attendeeCount })}
       </ThemedText>
@@ -89,6 +106,10 @@ function CheckInCount({ groupId, color }: CheckInCountProps) {
 
 const styles = StyleSheet.create({
   centered: { alignItems: 'center' },
-  count: { marginVertical: -SPACING.xs },
+  count: {
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    marginVertical: -SPACING.xs,
+  },
   hint: { paddingVertical: SPACING.xs },
 });

@@ -1,8 +1,8 @@
-import type { ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import type { Person } from '../../domain/people';
 import { useLiveCountSnapshot } from '../../hooks/useLiveCountSnapshot';
 import { usePeopleSearch } from '../../hooks/usePeopleSearch';
-import { useStatusSetter } from '../../hooks/useStatusSetter';
+import { useStatusSetter, type SetStatus } from '../../hooks/useStatusSetter';
 import type { SessionParams } from '../../types/navigation';
 import { ListBody } from '../layout/ListBody';
 import { NoAttendees } from '../people/NoAttendees';
@@ -39,6 +39,15 @@ export function MissingList({
   const setStatus = useStatusSetter(groupId, sessionId);
   const pauseAfterTouch = () => pauseUpdates(TOUCH_PAUSE_MS);
 
+  // A screen reader activates a row without a touch event.
+  const setStatusAndPause = useCallback<SetStatus>(
+    (userId, status) => {
+      pauseUpdates(TOUCH_PAUSE_MS);
+      setStatus(userId, status);
+    },
+    [pauseUpdates, setStatus],
+  );
+
   return (
     <ListBody
       data={matches}
@@ -47,11 +56,11 @@ export function MissingList({
         <MissingRow
           person={item}
           sessionId={sessionId}
-          onSetStatus={canMark ? setStatus : null}
+          onSetStatus={canMark ? setStatusAndPause : null}
         />
       )}
       onTouchStart={pauseAfterTouch}
-      onScroll={pauseAfterTouch}
+      onMomentumScrollEnd={pauseAfterTouch}
       summary={summary}
       header={
         snapshot.attendeeCount === 0 ? (

@@ -1,4 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
@@ -8,7 +7,7 @@ import { usePalette } from '../../hooks/usePalette';
 import type { SetStatus } from '../../hooks/useStatusSetter';
 import { formatPersonName, formatPersonNote } from '../../i18n/person-name';
 import { selectIsMarkedPresent } from '../../redux/selectors/live-count-selectors';
-import { ICON_SIZES, RADII, SPACING } from '../../themes/metrics';
+import { RADII, SPACING } from '../../themes/metrics';
 import { Touchable } from '../buttons/Touchable';
 import { BannerButton } from '../feedback/Banner';
 import { PersonRow } from '../people/PersonRow';
@@ -71,14 +70,7 @@ export const MissingRow = memo(function MissingRowView({
     >
       <View aria-hidden>
         <PersonRow name={name} details={details}>
-          <View
-            style={[
-              styles.checkbox,
-              { borderColor: palette.tones.neutral.solid },
-            ]}
-          >
-            <Check color={palette.mutedText} size={ICON_SIZES.small} />
-          </View>
+          <View style={[styles.checkbox, { borderColor: palette.mutedText }]} />
         </PersonRow>
       </View>
     </Touchable>
@@ -93,7 +85,8 @@ const styles = StyleSheet.create({
   },
   checkbox: {
     marginEnd: SPACING.sm,
-    padding: 6,
+    width: 24,
+    height: 24,
     borderWidth: 1.5,
     borderRadius: RADII.pill,
   },

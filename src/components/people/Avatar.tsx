@@ -23,7 +23,8 @@ export function Avatar({
       style={[
         styles.avatar,
         isLarge && styles.large,
-        { backgroundColor: colors.tint },
+        { backgroundColor: colors.tint, borderColor: colors.solid },
+        tone !== 'neutral' && styles.outlined,
       ]}
     >
       <ThemedText
@@ -45,5 +46,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: RADII.pill,
   },
+  outlined: { borderWidth: 1 },
   large: { width: 80, height: 80 },
 });

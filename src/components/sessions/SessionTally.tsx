@@ -40,7 +40,11 @@ export function SessionTally({ tally, hasRate }: SessionTallyProps) {
           </View>
         );
       })}
-      {hasRate && <RateDonut {...tally} />}
+      {hasRate && (
+        <View style={styles.chart}>
+          <RateDonut {...tally} />
+        </View>
+      )}
     </View>
   );
 }
@@ -53,4 +57,6 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
   },
   figure: { flexGrow: 1 },
+  // The chart brings its own padding.
+  chart: { margin: -SPACING.sm },
 });

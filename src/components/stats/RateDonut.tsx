@@ -7,7 +7,8 @@ import { formatRate } from '../../i18n/rate-format';
 import { ThemedText } from '../text/ThemedText';
 import { createChartTheme } from './chart-theme';
 
-const CHART_SIZE = 104;
+/** The library's minimum height. */
+const CHART_SIZE = 120;
 
 export const RateDonut = memo(function RateDonutView({
   presentCount,

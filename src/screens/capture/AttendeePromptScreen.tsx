@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../components/buttons/ActionButton';
 import { PillButton } from '../../components/buttons/PillButton';
 import { ImHereButton } from '../../components/capture/ImHereButton';
@@ -21,6 +21,7 @@ import {
 } from '../../redux/selectors/prompt-selectors';
 import type { LiveRound } from '../../redux/selectors/round-selectors';
 import { selectSession } from '../../redux/selectors/session-selectors';
+import { SPACING } from '../../themes/metrics';
 
 interface AttendeePromptScreenProps {
   round: LiveRound;
@@ -47,8 +48,13 @@ export function AttendeePromptScreen({
   return (
     <Screen>
       <ScrollBody>
-        <View>
-          <ThemedText role="heading" variant="heading" isCentered>
+        <View style={styles.header}>
+          <ThemedText
+            role="heading"
+            variant="title"
+            isCentered
+            style={styles.title}
+          >
             {t(isLive ? 'prompt.open' : 'prompt.ended')}
           </ThemedText>
           <ThemedText isMuted isCentered>
@@ -85,3 +91,8 @@ export function AttendeePromptScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { alignItems: 'center', gap: SPACING.xs },
+  title: { maxWidth: 288 },
+});

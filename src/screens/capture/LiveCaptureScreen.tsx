@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ArrivalStrip } from '../../components/capture/ArrivalStrip';
+import { Arrivals } from '../../components/capture/Arrivals';
 import { CountAnnouncer } from '../../components/capture/CountAnnouncer';
 import { EndCaptureButton } from '../../components/capture/EndCaptureButton';
 import { LiveCounter } from '../../components/capture/LiveCounter';
@@ -56,7 +56,7 @@ export function LiveCaptureScreen({
           <>
             <RadioWarning />
             <LiveCounter groupId={groupId} endsAt={round.endsAt} />
-            <ArrivalStrip groupId={groupId} />
+            <Arrivals groupId={groupId} />
           </>
         }
       />
