@@ -67,7 +67,7 @@ async function startRoom(): Promise<void> {
   const pendingApi = startEmulators({
     hasFixedPorts: !hasFreePorts,
     passkeyOrigins: [roomUrl],
-  }).then(({ address }) => createRoomApi(address));
+  }).then(createRoomApi);
   const config = createViteConfig({
     port,
     isProduction,

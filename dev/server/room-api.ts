@@ -1,5 +1,8 @@
+import { readFile } from 'node:fs/promises';
 import { deburr } from 'es-toolkit';
 import type { BackendAddress } from '../emulators/address';
+import { assertNoExternalRequest } from '../emulators/external-requests';
+import type { RunningEmulators } from '../emulators/start-emulators';
 import { listMail } from '../mail/inbox';
 import { openGatewayLink } from '../network/gateway-link';
 import type { LinkMode, NetworkLink } from '../network/network-link';
@@ -86,10 +89,13 @@ function createLinkApi(address: BackendAddress) {
   };
 }
 
-export function createRoomApi(address: BackendAddress) {
+export function createRoomApi({ address, logPath }: RunningEmulators) {
   return {
     ...createSeedApi(address),
     ...createLinkApi(address),
     listMail: (recipient?: string) => listMail(address.inboxUrl, recipient),
+    async assertNoExternalRequest() {
+      assertNoExternalRequest(await readFile(logPath, 'utf8'));
+    },
   };
 }

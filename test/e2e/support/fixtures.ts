@@ -1,0 +1,33 @@
+import { test as baseTest, expect } from '@playwright/test';
+import { RoomDriver } from './room-driver';
+
+const EXPECTED_CONSOLE_ERRORS = [
+  // A phone is offline, or the server has refused a request.
+  /^Failed to load resource/,
+  /Could not reach Cloud Firestore backend/,
+  /cleardot\.gif.*Content Security Policy/,
+];
+
+export { expect };
+
+export const test = baseTest.extend<{ room: RoomDriver }>({
+  async page({ page }, runTest) {
+    const errors: string[] = [];
+    page.on('pageerror', error => errors.push(error.stack ?? error.message));
+    page.on('console', message => {
+      const isExpected = EXPECTED_CONSOLE_ERRORS.some(pattern =>
+        pattern.test(message.text()),
+      );
+      if (message.type() === 'error' && !isExpected) {
+        errors.push(message.text());
+      }
+    });
+    await runTest(page);
+    expect(errors, 'page errors').toEqual([]);
+  },
+
+  async room({ page, baseURL }, runTest) {
+    await page.goto('/harness.html');
+    await runTest(new RoomDriver(page, baseURL!));
+  },
+});
