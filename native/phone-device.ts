@@ -6,7 +6,6 @@ import {
 } from '@sayem314/react-native-keep-awake';
 import { Platform } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
-import { getTimeZone } from 'react-native-localize';
 
 import { createMeshTransport } from '../mesh/mesh-transport';
 import type { Device } from '../src/device/device';
@@ -22,6 +21,7 @@ import { createNotifications } from './notifications';
 import { passkeys } from './passkeys';
 import { createPermissions } from './permissions';
 import { createSecureStorage } from './secure-storage';
+import { createTimeZoneReader } from './time-zone';
 import { AndroidDateTimePicker } from './views/AndroidDateTimePicker';
 import { IosDateTimePicker } from './views/IosDateTimePicker';
 import { Skeleton } from './views/Skeleton';
@@ -57,7 +57,7 @@ export function createPhoneDevice(): Device {
     permissions,
     notifications: createNotifications(),
     passkeys,
-    getTimeZone,
+    getTimeZone: createTimeZoneReader(),
     setKeepAwake: isEnabled =>
       isEnabled ? activateKeepAwake() : deactivateKeepAwake(),
     shareCsv,

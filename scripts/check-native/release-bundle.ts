@@ -1,5 +1,7 @@
 import path from 'node:path';
 
+import { transform } from 'esbuild';
+
 import {
   PROJECT_ROOT,
   readSourceFile,
@@ -76,6 +78,8 @@ export async function checkReleaseBundle(
     `--platform=${platform}`,
     '--entry-file=index.js',
     '--dev=false',
+    // As in a release build for Hermes. hermesc is far slower on minified input.
+    '--minify=false',
     '--max-workers=2',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
@@ -89,5 +93,10 @@ export async function checkReleaseBundle(
   const sourcePaths = sourceMap.sources
     .filter(source => path.isAbsolute(source))
     .map(source => path.relative(PROJECT_ROOT, source));
-  return findBundleErrors(readSourceFile(bundlePath).content, sourcePaths);
+  // Strips comments, which hermesc also drops. Firebase's contain sample addresses.
+  const { code } = await transform(readSourceFile(bundlePath).content, {
+    minifyWhitespace: true,
+    legalComments: 'none',
+  });
+  return findBundleErrors(code, sourcePaths);
 }

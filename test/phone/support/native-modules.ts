@@ -72,6 +72,14 @@ function createNativeModules() {
       getCurrentState: async () => NativeModules.RNCNetInfo.state,
       state: { type: 'wifi', isConnected: true },
     },
+    RNCSafeAreaContext: {
+      getConstants: () => ({
+        initialWindowMetrics: {
+          frame: { x: 0, y: 0, width: 390, height: 844 },
+          insets: { top: 47, right: 0, bottom: 34, left: 0 },
+        },
+      }),
+    },
     RNGetRandomValues: {
       getRandomBase64: byteCount => randomBytes(byteCount).toString('base64'),
     },

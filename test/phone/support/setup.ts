@@ -6,14 +6,18 @@ import { setPlatform } from './platform';
 // MMKV replaces itself with an in-memory store under Jest, but still imports Nitro.
 jest.mock('react-native-nitro-modules', () => ({}));
 
-// Libraries look up their native module at import time, before any hook runs.
+// Libraries look these up at import time, before any hook runs.
 installNativeModules();
+global.fetch = jest.fn();
+// Without it, react-native-get-random-values assumes a remote debugger.
+global.nativeCallSyncHook = () => {};
 
 beforeEach(() => {
   installNativeModules();
   setPlatform('ios', '18.0');
-  global.fetch = jest
-    .fn()
+  jest
+    .mocked(fetch)
+    .mockReset()
     .mockRejectedValue(new TypeError('Network request failed'));
 });
 
