@@ -39,7 +39,7 @@ export const REQUEST_SCHEMAS = {
   joinGroup: z.strictObject({ joinCode: joinCodeSchema }),
   regenerateJoinCode: groupRequest,
   deleteGroup: groupRequest,
-  runCommand: issuedCommandSchema.extend({ sentAt: timeSchema }),
+  runCommand: issuedCommandSchema.extend({ sentAt: timeSchema.nullable() }),
 };
 
 /** The `details` of the HttpsError that carries a Refusal. */

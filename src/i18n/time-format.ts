@@ -1,3 +1,5 @@
+import { getZonedFormatter } from '../domain/zoned-time';
+
 const PATTERNS = {
   day: { day: 'numeric', month: 'short' },
   date: { day: 'numeric', month: 'short', year: 'numeric' },
@@ -32,18 +34,11 @@ export interface PhoneTime {
   getTimeZone(): string;
 }
 
+function formatPattern(pattern: Pattern, time: number, timeZone: string) {
+  return getZonedFormatter(PATTERNS[pattern], timeZone).format(time);
+}
+
 export function createTimeFormat(phone: PhoneTime): TimeFormat {
-  const formatters = new Map<string, Intl.DateTimeFormat>();
-
-  function formatPattern(pattern: Pattern, time: number, timeZone: string) {
-    const key = `${pattern} ${timeZone}`;
-    const formatter =
-      formatters.get(key) ??
-      new Intl.DateTimeFormat('en-GB', { ...PATTERNS[pattern], timeZone });
-    formatters.set(key, formatter);
-    return formatter.format(time);
-  }
-
   function formatTime(time: number, timeZone: string) {
     // Compares clock readings, not zone ids, since one zone can have several ids.
     const text = formatPattern('time', time, timeZone);

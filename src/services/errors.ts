@@ -24,11 +24,20 @@ export class AlreadyAnsweredError extends Error {
   }
 }
 
+/** The phone's storage rejected a write, usually because it is full. */
+export class StorageError extends Error {
+  constructor(message: string) {
+    super(message);
+    this.name = 'StorageError';
+  }
+}
+
 export type FailureCode =
   | RefusalCode
   | 'needsConnection'
   | 'missingKeys'
   | 'alreadyAnswered'
+  | 'storageFull'
   | 'unexpected';
 
 /** Classifies anything that a service throws, for the message shown to the user. */
@@ -41,6 +50,9 @@ export function getFailureCode(error: unknown): FailureCode {
   }
   if (error instanceof AlreadyAnsweredError) {
     return 'alreadyAnswered';
+  }
+  if (error instanceof StorageError) {
+    return 'storageFull';
   }
   return error instanceof MissingKeysError ? 'missingKeys' : 'unexpected';
 }

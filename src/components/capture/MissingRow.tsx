@@ -33,7 +33,7 @@ export const MissingRow = memo(function MissingRowView({
   const name = formatPersonName(t, person);
   const details = [formatPersonNote(t, person)];
 
-  if (!onSetStatus) {
+  if (!onSetStatus || person.kind === 'unknown') {
     return <PersonRow name={name} details={details} />;
   }
 

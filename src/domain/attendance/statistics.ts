@@ -41,10 +41,16 @@ function createTally(presentCount: number, absentCount: number): Tally {
 export function countStatuses(
   statuses: readonly (AttendanceStatus | undefined)[],
 ): Tally {
-  return createTally(
-    statuses.filter(status => status === 'present').length,
-    statuses.filter(status => status === 'absent').length,
-  );
+  let presentCount = 0;
+  let absentCount = 0;
+  for (const status of statuses) {
+    if (status === 'present') {
+      presentCount += 1;
+    } else if (status === 'absent') {
+      absentCount += 1;
+    }
+  }
+  return createTally(presentCount, absentCount);
 }
 
 /** A mark made in advance is void if its member was no longer an attendee at the close. */

@@ -15,14 +15,17 @@ export interface CommandContext {
   correctTime(time: number): number;
 }
 
-/** `sentAt` is the uploader's clock at the moment of sending, `now` the server's. */
+/**
+ * `sentAt` is the uploader's clock at the moment of sending, `now` the server's. It is null
+ * if that clock was calibrated, so that a delayed request is not taken for a wrong clock.
+ */
 export function createServerContext(
   issued: IssuedCommand,
   actorId: string,
-  sentAt: number,
+  sentAt: number | null,
   now: number,
 ): CommandContext {
-  const differenceMs = now - sentAt;
+  const differenceMs = now - (sentAt ?? now);
   const skewMs =
     Math.abs(differenceMs) > CLOCK_SKEW_TOLERANCE_MS ? differenceMs : 0;
   const correctTime = (time: number) => Math.min(time + skewMs, now);

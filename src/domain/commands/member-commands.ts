@@ -1,5 +1,9 @@
 import { setCounters, setMemberships, type GroupState } from '../group-state';
-import { MAX_MEMBERS_PER_GROUP, MAX_MEMBER_NUMBER } from '../limits';
+import {
+  MAX_KEY_GENERATION,
+  MAX_MEMBERS_PER_GROUP,
+  MAX_MEMBER_NUMBER,
+} from '../limits';
 import { changeRole, createMembership, isAdmin } from '../membership';
 import type { Membership, Role } from '../models';
 import { Refusal } from '../refusal';
@@ -89,9 +93,18 @@ export function applyRoleChange(
   if (isCreator && role !== 'admin' && context.actorId !== userId) {
     throw new Refusal('creatorProtected', `user ${userId} is the creator`);
   }
+  // A new generation tells a lead with a stale roster that this member is now an attendee.
+  const keyGeneration = Math.min(
+    membership.keyGeneration + 1,
+    MAX_KEY_GENERATION,
+  );
+  const rekeyed =
+    role === 'attendee'
+      ? { ...membership, keyGeneration, countedGeneration: keyGeneration }
+      : membership;
   const changed = setMemberships(
     isAdmin(membership) ? revokeAdmin(state, userId) : state,
-    [changeRole(membership, role, context.now)],
+    [changeRole(rekeyed, role, context.now)],
   );
   const activeMemberCount = state.counters.activeMemberCount - 1;
   return role === null ? setCounters(changed, { activeMemberCount }) : changed;

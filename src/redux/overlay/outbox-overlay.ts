@@ -7,7 +7,12 @@ import {
   setMemberships,
   type GroupState,
 } from '../../domain/group-state';
-import { createMembership, isAdmin } from '../../domain/membership';
+import {
+  changeRole,
+  createMembership,
+  isAdmin,
+  isAttendee,
+} from '../../domain/membership';
 import type { Membership } from '../../domain/models';
 import { Refusal } from '../../domain/refusal';
 
@@ -28,7 +33,8 @@ export function createUnknownMember(
   });
 }
 
-function addUnknownMembers(
+/** Only the server issues keys, so a newer one proves a join that this phone has not seen. */
+function admitProvenMembers(
   state: GroupState,
   { groupId, command }: IssuedCommand,
 ): GroupState {
@@ -36,19 +42,23 @@ function addUnknownMembers(
     return state;
   }
   const known = indexByMemberNumber(state.memberships);
-  const unknownMembers = command.checkIns
-    .filter(({ memberNumber }) => !known.has(memberNumber))
-    .map(({ memberNumber }) =>
-      createUnknownMember(groupId, memberNumber, command.startedAt),
-    );
-  return setMemberships(state, unknownMembers);
+  const admitted = command.checkIns.flatMap(({ memberNumber, generation }) => {
+    const member = known.get(memberNumber);
+    if (!member) {
+      return createUnknownMember(groupId, memberNumber, command.startedAt);
+    }
+    const hasReturned =
+      !isAttendee(member) && generation > member.keyGeneration;
+    return hasReturned ? changeRole(member, 'attendee', command.startedAt) : [];
+  });
+  return setMemberships(state, admitted);
 }
 
 /** Applies a command ahead of the server. Memoized, so a longer outbox reuses its prefix. */
 export const applyLocally = weakMapMemoize(
   (state: GroupState, issued: IssuedCommand, userId: string): GroupState =>
     applyCommand(
-      addUnknownMembers(state, issued),
+      admitProvenMembers(state, issued),
       issued.command,
       createLocalContext(issued, userId),
     ),

@@ -32,7 +32,9 @@ export function findSession(
 ): Session | undefined {
   return (
     sessions[idOrHint] ??
-    Object.values(sessions).find(({ id }) => id.startsWith(idOrHint))
+    Object.values(sessions).find(
+      ({ id }) => id.startsWith(idOrHint) || idOrHint.startsWith(id),
+    )
   );
 }
 
@@ -72,16 +74,8 @@ function overlayOwnMark(
   memberNumber: number,
   mark: Mark,
 ): GroupState {
-  const cloudSheet = state.sheets[session.id];
-  // The lead's manual mark is news only until the cloud has the round or a later edit.
-  const isNewerThanCloud =
-    mark.source === 'manual' &&
-    round.phase !== 'closed' &&
-    (cloudSheet?.edits[memberNumber]?.editedAt ?? 0) < round.startedAt;
   const sheet =
-    cloudSheet && !isNewerThanCloud
-      ? cloudSheet
-      : createSheet(session.groupId, session.id);
+    state.sheets[session.id] ?? createSheet(session.groupId, session.id);
   const marked = mergeMarks(sheet, [[memberNumber, mark]]);
   const closedAt = round.closedAt ?? round.startedAt + round.durationMs;
   const closed = setRound(session, { ...round, phase: 'closed', closedAt });

@@ -1,4 +1,5 @@
 import { isValidCheckIn } from '../../domain/attendance/check-in';
+import type { Mark } from '../../domain/attendance/mark';
 import { getMark } from '../../domain/attendance/sheet';
 import { isAttendee } from '../../domain/membership';
 import { flagNameCollisions, type Person } from '../../domain/people';
@@ -19,12 +20,16 @@ export interface Arrival {
   arrivedAt: number;
 }
 
-export interface LiveCount {
+export interface LiveTotals {
   /** Distinct attendees with a valid check-in for the session. */
   checkInCount: number;
   /** Attendees marked present by hand who have no check-in. */
   manualCount: number;
+  missingCount: number;
   attendeeCount: number;
+}
+
+export interface LiveCount extends LiveTotals {
   /** Latest first. */
   arrivals: Arrival[];
   /** By name. */
@@ -33,10 +38,13 @@ export interface LiveCount {
   withoutCheckIn: Person[];
 }
 
-export const isEveryoneHere = ({ attendeeCount, missing }: LiveCount) =>
-  attendeeCount > 0 && missing.length === 0;
+export const isEveryoneHere = ({ attendeeCount, missingCount }: LiveTotals) =>
+  attendeeCount > 0 && missingCount === 0;
 
-type Sighting = Pick<Arrival, 'arrivedAt' | 'isNewPhone'>;
+interface Sighting extends Pick<Arrival, 'arrivedAt' | 'isNewPhone'> {
+  /** Known only for a check-in that this phone heard. */
+  generation?: number;
+}
 
 const EARLIER_ROUND: Sighting = { arrivedAt: 0, isNewPhone: false };
 
@@ -71,69 +79,107 @@ const selectSightings = createAppSelector(
     for (const { roundId, checkIn, isNewPhone } of Object.values(rows)) {
       if (roundId === round?.roundId) {
         const arrivedAt = round.startedAt + checkIn.receivedOffsetMs;
-        sightings.set(checkIn.memberNumber, { arrivedAt, isNewPhone });
+        const { memberNumber, generation } = checkIn;
+        sightings.set(memberNumber, { arrivedAt, isNewPhone, generation });
       }
     }
     return sightings;
   },
 );
 
+const selectKnownNumbers = createAppSelector(
+  [selectPeople],
+  people => new Set(people.map(person => person.memberNumber)),
+);
+
 /** Current attendees, and whoever checked in although this phone's roster lacks them. */
 const selectExpectedPeople = createAppSelector(
-  [selectPeople, selectSightings, (_state, groupId: string) => groupId],
-  (people, sightings, groupId) => {
-    const knownNumbers = new Set(people.map(person => person.memberNumber));
+  [
+    selectPeople,
+    selectKnownNumbers,
+    selectSightings,
+    (_state, groupId: string) => groupId,
+  ],
+  (people, knownNumbers, sightings, groupId) => {
     const unknownMembers = [...sightings.keys()]
       .filter(memberNumber => !knownNumbers.has(memberNumber))
       .map(memberNumber => createUnknownMember(groupId, memberNumber, 0));
+    const hasNewerKey = ({ memberNumber, keyGeneration }: Person) =>
+      (sightings.get(memberNumber)?.generation ?? 0) > keyGeneration;
     return [
-      ...people.filter(isAttendee),
+      ...people.filter(person => isAttendee(person) || hasNewerKey(person)),
       ...flagNameCollisions(unknownMembers),
     ];
   },
 );
 
-/** For the admin's live screen. */
-export const selectLiveCount = createAppSelector(
+/** Returns null for someone who is missing. */
+function getArrivalRoute(
+  isSighted: boolean,
+  mark: Mark | undefined,
+): Arrival['via'] | null {
+  if (isSighted) {
+    return 'checkIn';
+  }
+  if (mark?.status !== 'present') {
+    return null;
+  }
+  return mark.source === 'manual' ? 'manual' : 'checkIn';
+}
+
+/** Builds no list, so the live screen can read it on each check-in. */
+export const selectLiveTotals = createAppSelector(
   [selectExpectedPeople, selectSightings, selectLiveSheet],
-  (people, sightings, sheet): LiveCount => {
+  (people, sightings, sheet): LiveTotals => {
+    const counts = { checkIn: 0, manual: 0, missing: 0 };
+    for (const { memberNumber } of people) {
+      const mark = getMark(sheet, memberNumber);
+      const via = getArrivalRoute(sightings.has(memberNumber), mark);
+      counts[via ?? 'missing'] += 1;
+    }
+    return {
+      checkInCount: counts.checkIn,
+      manualCount: counts.manual,
+      missingCount: counts.missing,
+      attendeeCount: people.length,
+    };
+  },
+);
+
+/** The totals together with the lists of the admin's live screen. */
+export const selectLiveCount = createAppSelector(
+  [selectLiveTotals, selectExpectedPeople, selectSightings, selectLiveSheet],
+  (totals, people, sightings, sheet): LiveCount => {
     const arrivals: Arrival[] = [];
     const missing: Person[] = [];
     const withoutCheckIn: Person[] = [];
     for (const person of people) {
       const mark = getMark(sheet, person.memberNumber);
-      const manualStatus = mark?.source === 'manual' ? mark.status : undefined;
-      const wasCounted = mark?.source === 'auto' && mark.status === 'present';
-      const sighting =
-        sightings.get(person.memberNumber) ?? (wasCounted && EARLIER_ROUND);
-      const isMarkedAbsent = manualStatus === 'absent';
-      if (!sighting) {
-        withoutCheckIn.push(person);
+      const sighting = sightings.get(person.memberNumber);
+      const via = getArrivalRoute(sighting !== undefined, mark);
+      const isMarkedAbsent =
+        mark?.source === 'manual' && mark.status === 'absent';
+      if (via === 'checkIn') {
+        const { arrivedAt, isNewPhone } = sighting ?? EARLIER_ROUND;
+        arrivals.push({ person, via, arrivedAt, isNewPhone, isMarkedAbsent });
+        continue;
       }
-      if (sighting) {
-        arrivals.push({ ...sighting, person, via: 'checkIn', isMarkedAbsent });
-      } else if (manualStatus === 'present') {
+      withoutCheckIn.push(person);
+      if (via === 'manual') {
         const arrivedAt = sheet?.edits[person.memberNumber]?.editedAt ?? 0;
         arrivals.push({
           person,
+          via,
           arrivedAt,
-          isMarkedAbsent,
-          via: 'manual',
           isNewPhone: false,
+          isMarkedAbsent,
         });
       } else {
         missing.push(person);
       }
     }
-    const manualCount = arrivals.filter(({ via }) => via === 'manual').length;
-    return {
-      checkInCount: arrivals.length - manualCount,
-      manualCount,
-      attendeeCount: people.length,
-      arrivals: arrivals.sort((a, b) => b.arrivedAt - a.arrivedAt),
-      missing,
-      withoutCheckIn,
-    };
+    arrivals.sort((a, b) => b.arrivedAt - a.arrivedAt);
+    return { ...totals, arrivals, missing, withoutCheckIn };
   },
 );
 

@@ -5,6 +5,7 @@ import { createAppSelector } from './create-selector';
 import {
   selectCurrentMembers,
   selectGroup,
+  selectGroupSummaries,
   selectRole,
 } from './group-selectors';
 import { selectUserId } from './sync-selectors';
@@ -14,6 +15,11 @@ export type MemberAction = 'promote' | 'demote' | 'remove' | 'leave';
 export const selectIsLastAdmin = (state: RootState, groupId: string) =>
   selectRole(state, groupId) === 'admin' &&
   selectCurrentMembers(state, groupId).filter(isAdmin).length === 1;
+
+export const selectLastAdminGroupNames = (state: RootState) =>
+  selectGroupSummaries(state)
+    .filter(({ group }) => selectIsLastAdmin(state, group.id))
+    .map(({ group }) => group.name);
 
 /** What the user is offered for `member`. The server checks each action again. */
 export function selectMemberActions(

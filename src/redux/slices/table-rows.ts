@@ -15,8 +15,8 @@ interface QueuedEntry {
 
 export interface CommandEntry extends QueuedEntry, IssuedCommand {
   kind: 'command';
-  /** The offset from server time that the command's times were made with. */
-  clockOffsetMs: number;
+  /** The offset that its times were made with, if no reply since the last reboot vouched for it. */
+  unverifiedOffsetMs: number | null;
 }
 
 export type ProfileFields = Partial<Pick<User, 'displayName' | 'pushToken'>>;
@@ -51,6 +51,8 @@ export interface HeardRoundRow extends LocalRound {
   checkInState: OwnCheckInState;
   /** The user's own mark in the result sent by radio. */
   mark: Mark | null;
+  /** True once the round has ended and every check-in that this phone stored is queued. */
+  hasQueuedCheckIns: boolean;
 }
 
 export interface CheckInRow {
@@ -60,7 +62,7 @@ export interface CheckInRow {
   isNewPhone: boolean;
 }
 
-/** A copy of a session's results, until the server has accepted them. `id` is the session's. */
+/** A copy of a session's results, until the server has accepted them. `id` is the session's until a refusal. */
 export interface UnsentResultRow {
   id: string;
   groupName: string;

@@ -24,7 +24,7 @@ export function createProfileService(
   let hasCheckedPushToken = false;
 
   function saveDisplayName(displayName: string): void {
-    getStoredAccount(device.storage).write({ ...account, displayName });
+    getStoredAccount(device.storage).tryWrite({ ...account, displayName });
     store.dispatch(statusChanged({ savedDisplayName: displayName }));
   }
 

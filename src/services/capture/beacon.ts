@@ -4,6 +4,7 @@ import { selectLiveRounds } from '../../redux/selectors/round-selectors';
 import { beaconChanged } from '../../redux/slices/status-slice';
 import type { AccountContext } from '../context';
 import { AlreadyAnsweredError } from '../errors';
+import type { KeyService } from '../keys/key-service';
 import type { RoundEngine } from './engine/round-engine-types';
 import { claimAnswer } from './round-claims';
 
@@ -20,6 +21,7 @@ const selectRoundsNeedingBeacon = createAppSelector(
 export function startBeacons(
   context: AccountContext,
   engine: RoundEngine,
+  keys: KeyService,
 ): (groupId: string) => void {
   const { clock, scope, store } = context;
 
@@ -42,7 +44,12 @@ export function startBeacons(
     ({ roundId }) => roundId,
     ({ groupId, endsAt }) => {
       startBeacon(groupId, endsAt);
-      return () => stopBeacon(groupId);
+      // The member key may arrive after the round has opened.
+      const unsubscribe = keys.onChange(() => startBeacon(groupId, endsAt));
+      return () => {
+        unsubscribe();
+        stopBeacon(groupId);
+      };
     },
   );
 

@@ -3,7 +3,7 @@ import { createDefaultDetails } from '../../domain/session';
 import { selectNeedsPrimer } from '../../redux/selectors/device-selectors';
 import { selectLiveRound } from '../../redux/selectors/round-selectors';
 import type { AccountContext } from '../context';
-import { MissingKeysError } from '../errors';
+import { MissingKeysError, StorageError } from '../errors';
 import type { UnsentResults } from '../export/unsent-results';
 import type { KeyService } from '../keys/key-service';
 import type { SessionService } from '../sessions/session-service';
@@ -66,7 +66,7 @@ export function createCaptureService(
     keys,
     outbox,
   });
-  const announcePresence = startBeacons(context, engine);
+  const announcePresence = startBeacons(context, engine, keys);
   startCheckInUploader(context, outbox);
   reconcileHeardRounds(context, engine);
 
@@ -112,6 +112,9 @@ export function createCaptureService(
       const ownRound = tables.get('leadRounds', roundId);
       if (ownRound) {
         leadRounds.endRound(ownRound);
+        if (tables.get('leadRounds', roundId)) {
+          throw new StorageError(`The close of round ${roundId} is not stored`);
+        }
         return;
       }
       // The lead may be within reach of only one of the radio and the cloud.

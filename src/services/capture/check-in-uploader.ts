@@ -1,5 +1,7 @@
 import type { CancelTimer } from '../../device/clock';
+import { findRoundSession } from '../../redux/overlay/round-overlay';
 import { createAppSelector } from '../../redux/selectors/create-selector';
+import { selectQueuedStates } from '../../redux/selectors/group-state-selectors';
 import {
   selectAdministeredRounds,
   selectLiveHeardRounds,
@@ -7,16 +9,25 @@ import {
 import { selectIsOffline } from '../../redux/selectors/sync-selectors';
 import type { LocalRound } from '../../redux/slices/table-rows';
 import type { AccountContext } from '../context';
+import { logError } from '../errors';
 import type { Outbox } from '../sync/outbox';
-import { listCheckIns, removeCheckIns } from './check-in-store';
+import { listCheckIns } from './check-in-store';
 import { findCloudSession } from './cloud-round';
+import { updateHeardRound } from './heard-rounds';
 
 const BATCH_INTERVAL_MS = 2_000;
 
-const selectEndedHeardRounds = createAppSelector(
-  [state => state.tables.heardRounds, selectLiveHeardRounds],
+/** A new list whenever a round ends or a session becomes known. */
+const selectUnqueuedRounds = createAppSelector(
+  [
+    state => state.tables.heardRounds,
+    selectLiveHeardRounds,
+    selectQueuedStates,
+  ],
   (rows, liveRows) =>
-    Object.values(rows).filter(row => !liveRows.includes(row)),
+    Object.values(rows).filter(
+      row => !row.hasQueuedCheckIns && !liveRows.includes(row),
+    ),
 );
 
 /**
@@ -29,13 +40,20 @@ export function startCheckInUploader(
 ): void {
   const queuedCheckIns = new WeakSet<object>();
 
-  /** Returns false while the cloud does not have the round's session. */
+  /** Returns false if some remain: the session is still unknown, or storage is full. */
   function enqueueNewCheckIns(row: LocalRound): boolean {
-    const session = findCloudSession(store.getState(), row);
     const checkIns = listCheckIns(tables, row.id).filter(
       checkIn => !queuedCheckIns.has(checkIn),
     );
-    if (session && checkIns.length > 0) {
+    if (checkIns.length === 0) {
+      return true;
+    }
+    const state = selectQueuedStates(store.getState())[row.groupId];
+    const session = findRoundSession(state?.sessions ?? {}, row);
+    if (!session) {
+      return false;
+    }
+    try {
       outbox.enqueue(row.groupId, {
         type: 'addCheckIns',
         sessionId: session.id,
@@ -43,9 +61,12 @@ export function startCheckInUploader(
         startedAt: row.steadyStartedAt + clock.getOffset(),
         checkIns,
       });
-      checkIns.forEach(checkIn => queuedCheckIns.add(checkIn));
+    } catch (error) {
+      logError(error);
+      return false;
     }
-    return session !== undefined;
+    checkIns.forEach(checkIn => queuedCheckIns.add(checkIn));
+    return true;
   }
 
   function startBatches(roundId: string): CancelTimer {
@@ -62,19 +83,27 @@ export function startCheckInUploader(
     return () => cancelTimer();
   }
 
-  function enqueueEndedRounds(): void {
-    for (const row of selectEndedHeardRounds(store.getState())) {
-      if (enqueueNewCheckIns(row)) {
-        removeCheckIns(tables, row.id);
-      }
+  function enqueueRemainder(row: LocalRound): void {
+    if (enqueueNewCheckIns(row)) {
+      updateHeardRound(tables, row.id, { hasQueuedCheckIns: true });
     }
   }
 
+  // The session was known only from a result that the server refused: wait for the lead's.
+  outbox.onSettled((entry, refusal) => {
+    if (entry.kind !== 'command' || entry.command.type !== 'addCheckIns') {
+      return;
+    }
+    const row = tables.get('heardRounds', entry.command.roundId);
+    if (refusal && row && !findCloudSession(store.getState(), row)) {
+      entry.command.checkIns.forEach(checkIn => queuedCheckIns.delete(checkIn));
+      updateHeardRound(tables, row.id, { hasQueuedCheckIns: false });
+    }
+  });
   scope.keepOpen(
     selectAdministeredRounds,
     ({ roundId }) => roundId,
     ({ roundId }) => startBatches(roundId),
   );
-  scope.watch(selectEndedHeardRounds, enqueueEndedRounds);
-  scope.watch(state => state.cache.groups, enqueueEndedRounds);
+  scope.watch(selectUnqueuedRounds, rows => rows.forEach(enqueueRemainder));
 }

@@ -1,5 +1,6 @@
 import { AUTO_ABSENT, type Mark } from '../../domain/attendance/mark';
 import { getMark } from '../../domain/attendance/sheet';
+import type { CommandOf } from '../../domain/commands/command';
 import type { GroupState } from '../../domain/group-state';
 import { MAX_MEMBER_NUMBER } from '../../domain/limits';
 import { isAdmin } from '../../domain/membership';
@@ -8,15 +9,18 @@ import { overlayCommand } from '../../redux/overlay/outbox-overlay';
 import { selectQueuedStates } from '../../redux/selectors/group-state-selectors';
 import type { LeadRoundRow } from '../../redux/slices/table-rows';
 import type { AccountContext } from '../context';
+import { logError } from '../errors';
 import type { UnsentResults } from '../export/unsent-results';
 import type { Outbox } from '../sync/outbox';
 import { listCheckIns, removeCheckIns } from './check-in-store';
+
+const STORAGE_RETRY_DELAY_MS = 5_000;
 
 /** The stored side of the rounds that this phone leads. */
 export interface LeadJournal {
   /** False once the user has lost the admin role or the session has been deleted. */
   canContinue(row: LeadRoundRow): boolean;
-  /** Moves the round and its check-ins into the outbox. */
+  /** Moves the round and its check-ins into the outbox, retrying while storage is full. */
   closeRound(roundId: string, durationMs: number): RoundResult;
   discardRound(roundId: string): void;
 }
@@ -32,7 +36,7 @@ function listResultMarks(state: GroupState, sessionId: string): Mark[] {
 }
 
 export function createLeadJournal(
-  { clock, scope, store, tables, userId }: AccountContext,
+  { clock, device, scope, store, tables, userId }: AccountContext,
   outbox: Outbox,
   unsentResults: UnsentResults,
 ): LeadJournal {
@@ -60,6 +64,30 @@ export function createLeadJournal(
     lastUsableStates.delete(roundId);
   }
 
+  /** Until it succeeds the round's rows stay, so a relaunch closes it again. */
+  function storeClose(
+    groupId: string,
+    command: CommandOf<'closeRound'>,
+    closedState: GroupState | undefined,
+  ): void {
+    if (scope.isDisposed() || !tables.get('leadRounds', command.roundId)) {
+      return;
+    }
+    try {
+      if (closedState) {
+        unsentResults.saveCopy(closedState, command.sessionId);
+      }
+      outbox.enqueue(groupId, command);
+      discardRound(command.roundId);
+    } catch (error) {
+      logError(error);
+      device.clock.setTimer(
+        () => storeClose(groupId, command, closedState),
+        STORAGE_RETRY_DELAY_MS,
+      );
+    }
+  }
+
   function closeRound(roundId: string, durationMs: number): RoundResult {
     const row = tables.get('leadRounds', roundId);
     if (!row) {
@@ -68,17 +96,17 @@ export function createLeadJournal(
     const { groupId, sessionId } = row;
     const startedAt = row.steadyStartedAt + clock.getOffset();
     const round = { sessionId, roundId, startedAt, durationMs };
+    const checkIns = listCheckIns(tables, roundId);
+    const command = { type: 'closeRound', ...round, checkIns } as const;
+    const issued = {
+      id: roundId,
+      groupId,
+      issuedAt: clock.getServerTime(),
+      command,
+    };
     const openState = lastUsableStates.get(roundId);
-    const entry = outbox.enqueue(groupId, {
-      type: 'closeRound',
-      ...round,
-      checkIns: listCheckIns(tables, roundId),
-    });
-    const closedState = openState && overlayCommand(openState, entry, userId);
-    if (closedState) {
-      unsentResults.saveCopy(closedState, sessionId);
-    }
-    discardRound(roundId);
+    const closedState = openState && overlayCommand(openState, issued, userId);
+    storeClose(groupId, command, closedState);
     return {
       ...round,
       leadNumber: closedState?.memberships[userId]?.memberNumber ?? 0,

@@ -27,7 +27,7 @@ export function claimAnswer(
     claim => claim.subjectId === subjectId && claim.userId !== userId,
   );
   if (!isTaken) {
-    stored.write([
+    stored.tryWrite([
       ...claims,
       { subjectId, userId, steadyClaimedAt: steadyTime },
     ]);

@@ -4,6 +4,7 @@ import { parseSealedResult } from '../../domain/mesh/sealed-result';
 import { createAppSelector } from '../../redux/selectors/create-selector';
 import { selectQueuedStates } from '../../redux/selectors/group-state-selectors';
 import type { AccountContext } from '../context';
+import { logError } from '../errors';
 import type { Outbox } from '../sync/outbox';
 import { saveCheckIn } from './check-in-store';
 import type { Roster, RoundHost, RoundRef } from './engine/round-engine-types';
@@ -25,7 +26,8 @@ const selectRoster = createAppSelector(
         {
           isAttendee: isAttendee(member),
           generation: member.keyGeneration,
-          canScan: member.canScan,
+          // An unknown member may have a phone that cannot scan.
+          canScan: member.kind !== 'unknown' && member.canScan,
         },
       ]),
     ),
@@ -46,6 +48,21 @@ export function createRoundHost(
     );
   }
 
+  function carryResult(round: RoundRef, sealedResult: string): void {
+    const result = parseSealedResult(sealedResult);
+    if (result && !isClosedOrQueued(round)) {
+      const { sessionId, roundId } = result;
+      updateHeardRound(tables, roundId, { sessionId });
+      outbox.enqueue(round.groupId, {
+        type: 'submitResult',
+        sessionId,
+        roundId,
+        sealedResult,
+        timeZone: device.getTimeZone(),
+      });
+    }
+  }
+
   return {
     getServerTime: clock.getServerTime,
     getRoster: groupId => selectRoster(store.getState(), groupId),
@@ -62,7 +79,9 @@ export function createRoundHost(
     storeCheckIn({ groupId, roundId }, checkIn) {
       const members = selectMembersByNumber(store.getState(), groupId);
       const member = members.get(checkIn.memberNumber);
-      const isNewPhone = checkIn.generation > (member?.countedGeneration ?? 0);
+      const isNewPhone =
+        isAttendee(member) &&
+        checkIn.generation > (member?.countedGeneration ?? 0);
       saveCheckIn(tables, roundId, checkIn, isNewPhone);
     },
     closeRound: ({ roundId }, durationMs) =>
@@ -78,6 +97,7 @@ export function createRoundHost(
           hasEnded: false,
           checkInState: 'searching',
           mark: null,
+          hasQueuedCheckIns: false,
         });
       }
     },
@@ -91,17 +111,11 @@ export function createRoundHost(
     onOwnMark: ({ roundId }, mark) =>
       updateHeardRound(tables, roundId, { mark, hasEnded: true }),
     onSealedResult(round, sealedResult) {
-      const result = parseSealedResult(sealedResult);
-      if (result && !isClosedOrQueued(round)) {
-        const { sessionId, roundId } = result;
-        updateHeardRound(tables, roundId, { sessionId });
-        outbox.enqueue(round.groupId, {
-          type: 'submitResult',
-          sessionId,
-          roundId,
-          sealedResult,
-          timeZone: device.getTimeZone(),
-        });
+      try {
+        carryResult(round, sealedResult);
+      } catch (error) {
+        // With full storage this phone cannot carry the result; the others still do.
+        logError(error);
       }
     },
     onActiveChange: isActive => device.setKeepAwake(isActive),

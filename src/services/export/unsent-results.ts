@@ -50,8 +50,14 @@ export function createUnsentResults(
         other => other.id !== entry.id && getClosedSessionId(other) === row.id,
       );
     if (refusal) {
-      tables.put('unsentResults', { ...row, refusal: refusal.code });
-    } else if (!hasLaterClose) {
+      // Under a new id, so that a later capture of the session cannot replace it.
+      tables.put('unsentResults', {
+        ...row,
+        id: entry.id,
+        refusal: refusal.code,
+      });
+    }
+    if (refusal || !hasLaterClose) {
       tables.remove('unsentResults', [row.id]);
     }
   });

@@ -54,8 +54,11 @@ const selectKeyFingerprint = createAppSelector(
 
 function getInstallId(context: AccountContext): string {
   const stored = createStoredValue<string>(context.device.storage, 'installId');
-  const installId = stored.read() ?? createRandomId(context);
-  stored.write(installId);
+  let installId = stored.read();
+  if (installId === undefined) {
+    installId = createRandomId(context);
+    stored.write(installId);
+  }
   return installId;
 }
 
@@ -100,7 +103,9 @@ export async function createKeyService(
     // request leave the keys marked as stale.
     const isLatest = requestNumber === lastRequestNumber;
     const updated = { ...fetched, fingerprint: isLatest ? fingerprint : '' };
-    await device.secureStorage.write(keychainKey, JSON.stringify(updated));
+    await device.secureStorage
+      .write(keychainKey, JSON.stringify(updated))
+      .catch(logError);
     keys = updated;
     publishKeys();
     fetcher.trigger();

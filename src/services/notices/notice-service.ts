@@ -15,7 +15,7 @@ export interface NoticeService {
  * before `signedInAt` are history and raise none.
  */
 export function createNoticeService(
-  { device, i18n, scope, tables }: AccountContext,
+  { device, flushCache, i18n, scope, tables }: AccountContext,
   signedInAt: number,
 ): NoticeService {
   /** A result can be announced while its session is still known only by its hint. */
@@ -38,6 +38,8 @@ export function createNoticeService(
     if (!isNew) {
       return;
     }
+    // A stale cache on the next launch would read as another change of status.
+    flushCache().catch(logError);
     tables.put('notices', { id: session.id, status, isDismissed: false });
     device.notifications
       .show({

@@ -4,6 +4,7 @@ import { sessionDetailsSchema, type SessionDetails } from '../../domain/inputs';
 import { getLatestRound } from '../../domain/session';
 import { selectGroupState } from '../../redux/selectors/group-state-selectors';
 import { selectSession } from '../../redux/selectors/session-selectors';
+import { listCheckIns } from '../capture/check-in-store';
 import { createRandomId, type AccountContext } from '../context';
 import type { UnsentResults } from '../export/unsent-results';
 import type { Outbox } from '../sync/outbox';
@@ -38,7 +39,7 @@ export function createSessionService(
   outbox: Outbox,
   unsentResults: UnsentResults,
 ): SessionService {
-  const { store } = context;
+  const { store, tables } = context;
   return {
     createSession(groupId, input) {
       const details = sessionDetailsSchema.parse(input);
@@ -69,15 +70,20 @@ export function createSessionService(
     closeOverdueSession(groupId, sessionId) {
       const session = selectSession(store.getState(), groupId, sessionId);
       const round = session && getLatestRound(session);
-      if (round) {
-        const { id: roundId, startedAt } = round;
-        outbox.submit(groupId, {
-          type: 'abandonRound',
-          sessionId,
-          roundId,
-          startedAt,
-        });
+      if (!round) {
+        return;
       }
+      const fields = {
+        sessionId,
+        roundId: round.id,
+        startedAt: round.startedAt,
+      };
+      const checkIns = listCheckIns(tables, round.id);
+      // The cache holds no check-ins, so without these an offline close would show them absent.
+      if (checkIns.length > 0) {
+        outbox.submit(groupId, { type: 'addCheckIns', ...fields, checkIns });
+      }
+      outbox.submit(groupId, { type: 'abandonRound', ...fields });
     },
   };
 }

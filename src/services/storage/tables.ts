@@ -10,6 +10,9 @@ import type { AppStore } from '../../redux/store';
 import { createScopedStorage } from './scoped-storage';
 import { createStoredValue } from './stored-value';
 
+/** The cloud can restore what these hold, so a phone with full storage still checks in. */
+const OPTIONAL_TABLES: TableName[] = ['heardRounds', 'notices'];
+
 /** Data that must survive a crash: one key a row, written before the store sees it. */
 export interface Tables {
   get<Name extends TableName>(
@@ -44,7 +47,11 @@ export function createTables(
     get: (table, id) => store.getState().tables[table][id],
     list: table => Object.values(store.getState().tables[table]),
     put(table, row) {
-      createStoredValue(getTableStorage(storage, table), row.id).write(row);
+      const stored = createStoredValue(getTableStorage(storage, table), row.id);
+      const writeRow = OPTIONAL_TABLES.includes(table)
+        ? stored.tryWrite
+        : stored.write;
+      writeRow(row);
       store.dispatch(rowStored({ table, row }));
     },
     remove(table, ids) {

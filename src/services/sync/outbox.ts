@@ -45,17 +45,20 @@ export function createOutbox(context: AccountContext): Outbox {
       id: createRandomId(context),
       sequence: getNextSequence(),
       issuedAt: clock.getServerTime(),
-      clockOffsetMs: clock.getOffset(),
+      unverifiedOffsetMs: clock.isCalibrated() ? null : clock.getOffset(),
       groupId,
       command,
     };
   }
 
   async function sendCommand(entry: CommandEntry): Promise<void> {
-    const { id, groupId, issuedAt, command } = entry;
+    const { id, groupId, issuedAt, command, unverifiedOffsetMs } = entry;
     const issued: IssuedCommand = { id, groupId, issuedAt, command };
     // With the entry's own offset, so that the server sees the error in the entry's times.
-    const sentAt = clock.getSteadyTime() + entry.clockOffsetMs;
+    const sentAt =
+      unverifiedOffsetMs === null
+        ? null
+        : clock.getSteadyTime() + unverifiedOffsetMs;
     const request = { ...issued, sentAt };
     await storeChanges(context, await api.call('runCommand', request));
   }

@@ -1,4 +1,5 @@
 import type { GroupChanges } from '../../domain/api';
+import { isAdmin } from '../../domain/membership';
 import {
   documentsReceived,
   ownMembershipsReceived,
@@ -12,6 +13,10 @@ export async function storeChanges(
 ): Promise<void> {
   const own = changes.memberships.filter(member => member.userId === userId);
   store.dispatch(ownMembershipsReceived(own));
-  store.dispatch(documentsReceived({ ...changes, groupId: changes.group.id }));
+  // An attendee's reply lacks their record, and a close must not arrive without it.
+  const sessions = own.some(isAdmin) ? changes.sessions : [];
+  store.dispatch(
+    documentsReceived({ ...changes, sessions, groupId: changes.group.id }),
+  );
   await flushCache();
 }

@@ -12,6 +12,7 @@ interface ClockCalibration {
   steadyMinusMonotonicMs: number;
   steadyMinusWallMs: number;
   serverMinusSteadyMs: number;
+  isCalibrated: boolean;
 }
 
 export interface ServerClock {
@@ -21,6 +22,8 @@ export interface ServerClock {
   getSteadyTime(): number;
   /** Server time minus steady time. */
   getOffset(): number;
+  /** True once a reply has arrived since the phone last booted. */
+  isCalibrated(): boolean;
   onOffsetChange(handler: () => void): Unsubscribe;
   /** Calibrates from a reply stamped `serverTime` to a request sent at `steadySentAt`. */
   recordReply(serverTime: number, steadySentAt: number): void;
@@ -37,11 +40,12 @@ export function createServerClock(
     steadyMinusMonotonicMs: 0,
     steadyMinusWallMs: 0,
     serverMinusSteadyMs: 0,
+    isCalibrated: false,
   };
 
   function updateCalibration(changes: Partial<ClockCalibration>): void {
     calibration = { ...calibration, ...changes };
-    stored.write(calibration);
+    stored.tryWrite(calibration);
   }
 
   function getSteadyTime(): number {
@@ -61,6 +65,7 @@ export function createServerClock(
     const steadyTime = clock.getWallTime() + calibration.steadyMinusWallMs;
     updateCalibration({
       bootId: clock.getBootId(),
+      isCalibrated: false,
       steadyMinusMonotonicMs: steadyTime - clock.getMonotonicTime(),
     });
   }
@@ -69,6 +74,7 @@ export function createServerClock(
     getSteadyTime,
     getServerTime: () => getSteadyTime() + calibration.serverMinusSteadyMs,
     getOffset: () => calibration.serverMinusSteadyMs,
+    isCalibrated: () => calibration.isCalibrated,
     onOffsetChange: offsetChanges.subscribe,
     recordReply(serverTime, steadySentAt) {
       // The server stamped the reply between sending and now, which bounds the offset. Moving
@@ -77,8 +83,11 @@ export function createServerClock(
       const maximumMs = serverTime - steadySentAt;
       const currentMs = calibration.serverMinusSteadyMs;
       const boundedMs = Math.min(Math.max(currentMs, minimumMs), maximumMs);
-      if (boundedMs !== currentMs) {
-        updateCalibration({ serverMinusSteadyMs: boundedMs });
+      if (boundedMs !== currentMs || !calibration.isCalibrated) {
+        updateCalibration({
+          serverMinusSteadyMs: boundedMs,
+          isCalibrated: true,
+        });
         offsetChanges.emit();
       }
     },

@@ -61,7 +61,7 @@ describe('two offline admins', () => {
       const room = await openClosedSessionOffline();
       const [attendee] = room.attendees;
       room.admins[0].setStatus(attendee, 'absent');
-      room.skipTime(120_000);
+      await room.runFor(3_000);
       room.admins[1].setStatus(attendee, 'present');
 
       for (const adminIndex of syncOrder) {

@@ -1,10 +1,16 @@
 import { handleFetchKeys } from '../../../functions/src/accounts/fetch-keys';
 import { handleRunCommand } from '../../../functions/src/commands/run-command';
+import { handleJoinGroup } from '../../../functions/src/groups/join-group';
 import { parseInput } from '../../../functions/src/parse-input';
 import { REQUEST_SCHEMAS } from '../../../src/domain/api';
 import type { Backend } from '../../../src/services/backend/backend';
+import { createEmitter } from '../../../src/services/emitter';
 
-const HANDLERS = { fetchKeys: handleFetchKeys, runCommand: handleRunCommand };
+const HANDLERS = {
+  fetchKeys: handleFetchKeys,
+  joinGroup: handleJoinGroup,
+  runCommand: handleRunCommand,
+};
 const USER_ID_KEY = 'memoryBackendUserId';
 
 const cloneAsJson = value => JSON.parse(JSON.stringify(value));
@@ -63,43 +69,40 @@ export function createMemoryBackend(cloud, phone, device): Backend {
     return { result: cloneAsJson(await outcome), serverTime };
   }
 
+  // Like Firestore, every listener of a phone gets one consistent snapshot, in order.
+  const snapshots = createEmitter();
+  let isSnapshotScheduled = false;
+
+  function scheduleSnapshot() {
+    if (isSnapshotScheduled) {
+      return;
+    }
+    isSnapshotScheduled = true;
+    device.clock.setTimer(() => {
+      isSnapshotScheduled = false;
+      snapshots.emit(phone.internet.get() === 'online');
+    }, cloud.getLatencyMs());
+  }
+
   function listen(query, listener) {
     const delivered = new WeakSet();
     let isCurrent = false;
-    let cancelTimer;
-
-    function deliverChanges() {
-      cancelTimer = undefined;
-      if (phone.internet.get() !== 'online') {
-        isCurrent = false;
-        return;
-      }
+    scheduleSnapshot();
+    return snapshots.subscribe(isOnline => {
+      const wasCurrent = isCurrent;
+      isCurrent = isOnline;
       const entries = cloud.server.firestore
         .findEntries(convertQuery(query))
         .filter(entry => !delivered.has(entry));
-      entries.forEach(entry => delivered.add(entry));
-      if (entries.length > 0 || !isCurrent) {
-        isCurrent = true;
+      if (isOnline && (entries.length > 0 || !wasCurrent)) {
+        entries.forEach(entry => delivered.add(entry));
         listener.onDocuments(entries.map(({ data }) => cloneAsJson(data)));
       }
-    }
-
-    function scheduleDelivery() {
-      cancelTimer ??= device.clock.setTimer(
-        deliverChanges,
-        cloud.getLatencyMs(),
-      );
-    }
-
-    const subscriptions = [
-      cloud.server.firestore.commits.subscribe(scheduleDelivery),
-      phone.internet.subscribe(scheduleDelivery),
-      () => cancelTimer?.(),
-    ];
-    scheduleDelivery();
-    return () => subscriptions.forEach(unsubscribe => unsubscribe());
+    });
   }
 
+  cloud.server.firestore.commits.subscribe(scheduleSnapshot);
+  phone.internet.subscribe(scheduleSnapshot);
   return {
     call,
     listen,

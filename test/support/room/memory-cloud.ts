@@ -40,6 +40,7 @@ export function createMemoryCloud(seed = 1) {
       firestore,
       instanceLock,
       collections: createCollections(firestore),
+      computeHash: text => text,
       getTime: () => clock.getWallTime(),
     },
     getLatencyMs: () =>

@@ -13,6 +13,7 @@ function createQuery(collection, filters = []) {
     filters,
     withConverter: () => createQuery(collection),
     where: (...filter) => createQuery(collection, [...filters, filter]),
+    count: () => createQuery(collection, filters),
     doc: id => ({ collection, id, path: `${collection}/${id}` }),
   };
 }
@@ -47,9 +48,12 @@ export class MemoryFirestore {
             data: () => entry?.data,
           };
         }),
-      get: async query => ({
-        docs: this.findEntries(query).map(({ data }) => ({ data: () => data })),
-      }),
+      get: async query => {
+        const docs = this.findEntries(query).map(({ data }) => ({
+          data: () => data,
+        }));
+        return { docs, data: () => ({ count: docs.length }) };
+      },
     });
   }
 

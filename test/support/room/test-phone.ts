@@ -79,6 +79,29 @@ export class TestPhone extends SimulatedPhone {
     );
   }
 
+  setRole({ userId }, role) {
+    return this.room.waitFor(
+      this.account.groups.setRole(this.room.groupId, userId, role),
+    );
+  }
+
+  removeMember({ userId }) {
+    return this.room.waitFor(
+      this.account.groups.removeMember(this.room.groupId, userId),
+    );
+  }
+
+  joinGroup() {
+    return this.room.waitFor(this.account.groups.joinGroup(this.room.joinCode));
+  }
+
+  closeOverdueSession() {
+    this.account.sessions.closeOverdueSession(
+      this.room.groupId,
+      this.room.sessionId,
+    );
+  }
+
   getLiveRound() {
     return this.selectInGroup(selectLiveRound);
   }

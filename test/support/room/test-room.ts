@@ -1,7 +1,7 @@
 import { isEqual, range } from 'es-toolkit';
 import { RadioSimulator } from '../../../dev/radio/radio-simulator';
 import { seedUniqueAccounts } from '../../../dev/seed/seed-accounts';
-import { seedGroup } from '../../../dev/seed/seed-group';
+import { seedAttendees, seedGroup } from '../../../dev/seed/seed-group';
 import { runTransaction } from '../../../functions/src/store/transaction';
 import {
   selectHasLoadedGroup,
@@ -66,6 +66,13 @@ export class TestRoom {
 
   async createUser() {
     const [user] = await seedUniqueAccounts(this.cloud.server, 1);
+    return user;
+  }
+
+  /** Creates an attendee who has been in the group from its start. */
+  async createMember() {
+    const user = await this.createUser();
+    await seedAttendees(this.cloud.server, this.groupId, [user]);
     return user;
   }
 

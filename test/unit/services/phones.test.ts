@@ -1,42 +1,14 @@
-import { seedAttendees } from '../../../dev/seed/seed-group';
 import { selectIsCountedPhone } from '../../../src/redux/selectors/device-selectors';
 import { createMemoryCloud } from '../../support/room/memory-cloud';
 import { createRoomFactory } from '../../support/room/test-room';
 
 const openRoom = createRoomFactory(createMemoryCloud);
 
-async function createMember(room) {
-  const user = await room.createUser();
-  await seedAttendees(room.cloud.server, room.groupId, [user]);
-  return user;
-}
-
 async function switchAccount(room, phone, user) {
   await phone.services.auth.signOut();
   await phone.signIn(user);
   await room.waitUntilLoaded(phone);
 }
-
-test('an offline lead counts someone who joined after its last sync', async () => {
-  const room = await openRoom({ attendeeCount: 0 });
-  const [lead] = room.admins;
-  await lead.setInternet('offline');
-  const joiner = await room.addPhone(await createMember(room));
-
-  await room.capture(lead, [joiner]);
-  await lead.account.exports.exportSession(room.groupId, room.sessionId);
-  await room.syncPhone(lead);
-
-  expect(lead.parseSharedCsv()[1]).toEqual([
-    'New member',
-    'present',
-    'auto',
-    '',
-  ]);
-  await room.expectValue(() => lead.getRecords(), {
-    [joiner.userId]: 'present/auto',
-  });
-});
 
 describe("an account's second phone", () => {
   async function signInOnSecondPhone() {
@@ -92,7 +64,7 @@ describe("an account's second phone", () => {
 test('one install answers a round for one account, across a sign-out', async () => {
   const room = await openRoom({ attendeeCount: 1 });
   const [lead, phone] = room.phones;
-  const absentFriend = await createMember(room);
+  const absentFriend = await room.createMember();
   await lead.startCapture();
   await room.waitUntilConfirmed([phone]);
 
@@ -106,7 +78,7 @@ test('one install answers a round for one account, across a sign-out', async () 
 describe('a phone with Android 11', () => {
   async function addOldPhone() {
     const room = await openRoom({ attendeeCount: 0 });
-    const phone = await room.addPhone(await createMember(room), {
+    const phone = await room.addPhone(await room.createMember(), {
       model: 'android11',
     });
     await room.runFor(1_000);
@@ -131,11 +103,44 @@ describe('a phone with Android 11', () => {
     await room.expectValue(() => lead.getLiveCount().checkInCount, 1);
   });
 
+  test('is counted when it joins the group mid-round', async () => {
+    const room = await openRoom({ attendeeCount: 0 });
+    const [lead] = room.admins;
+    const phone = await room.addPhone(await room.createUser(), {
+      model: 'android11',
+    });
+    await lead.startCapture();
+
+    await phone.joinGroup();
+
+    await room.expectValue(() => lead.getLiveCount().checkInCount, 1);
+  });
+
+  test('is counted in a second offline round by a lead who has never synced it', async () => {
+    const room = await openRoom({ attendeeCount: 0 });
+    const [lead] = room.admins;
+    await lead.setInternet('offline');
+    const phone = await room.addPhone(await room.createMember(), {
+      model: 'android11',
+    });
+    const checkInCounts = [];
+
+    for (const sessionId of room.sessionIds) {
+      await lead.startCapture(sessionId);
+      phone.account.capture.announcePresence(room.groupId);
+      await room.runFor(40_000);
+      checkInCounts.push(lead.getLiveCount().checkInCount);
+      lead.endCapture();
+    }
+
+    expect(checkInCounts).toEqual([1, 1]);
+  });
+
   test('cannot announce a second account', async () => {
     const { room, phone } = await addOldPhone();
     phone.account.capture.announcePresence(room.groupId);
 
-    await switchAccount(room, phone, await createMember(room));
+    await switchAccount(room, phone, await room.createMember());
 
     expect(() => phone.account.capture.announcePresence(room.groupId)).toThrow(
       'Another account',

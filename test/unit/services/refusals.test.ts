@@ -19,10 +19,7 @@ beforeEach(async () => {
   creator.setBluetooth(false);
 });
 
-const demoteCoAdmin = () =>
-  room.waitFor(
-    creator.account.groups.setRole(room.groupId, coAdmin.userId, 'attendee'),
-  );
+const demoteCoAdmin = () => creator.setRole(coAdmin, 'attendee');
 
 async function exportRefusedResult() {
   const [{ id }] = coAdmin.select(selectRefusedResults);
@@ -104,4 +101,21 @@ test('signing out mid-round keeps the confirmed check-ins for the next sign-in',
   await room.expectValue(() => room.readCloudRecords(), {
     [attendee.userId]: 'present/auto',
   });
+});
+
+test('a refused result survives a later capture of the same session', async () => {
+  await room.setInternet('offline', [coAdmin, attendee]);
+  await room.capture(coAdmin, [attendee]);
+  await attendee.kill();
+  await demoteCoAdmin();
+  await room.syncPhone(coAdmin);
+  await creator.setRole(coAdmin, 'admin');
+  await room.runFor(5_000);
+
+  await room.capture(coAdmin, []);
+  await room.waitUntilSent([coAdmin]);
+
+  expect(await exportRefusedResult()).toEqual([
+    [attendee.user.displayName, 'present', 'auto', ''],
+  ]);
 });

@@ -1,7 +1,9 @@
 import type { InputErrorCode } from '../../../domain/inputs';
 import * as limits from '../../../domain/limits';
 
-const formatCount = (count: number) => count.toLocaleString('en');
+// toLocaleString would load the locale data before the first screen.
+const formatCount = (count: number) =>
+  String(count).replace(/\B(?=(\d{3})+$)/g, ',');
 const describeMaxLength = (maxLength: number) =>
   `Use ${maxLength} characters or fewer`;
 
@@ -37,6 +39,7 @@ export const failure = {
   missingKeys:
     'Connect to the internet once, so this phone can take attendance for this group',
   alreadyAnswered: 'Another account has already checked in on this phone',
+  storageFull: 'This phone could not save that. Free some space and try again',
   unexpected: 'Something went wrong. Try again',
 } as const;
 
