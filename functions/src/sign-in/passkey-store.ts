@@ -41,7 +41,8 @@ export function saveChallenge(
       expiresAt: Timestamp.fromMillis(transaction.now + CHALLENGE_TTL_MS),
     },
   );
-  return { challengeId, options };
+  // A callable encodes an undefined field as null, which WebAuthn clients reject.
+  return { challengeId, options: JSON.parse(JSON.stringify(options)) };
 }
 
 /** Resolves to the challenge, which only one transaction can consume. */
