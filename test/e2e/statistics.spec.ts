@@ -15,8 +15,10 @@ test("an offline admin sees the overall rate and each attendee's", async ({
 
   await admin.openTab('Stats');
 
-  await expect(admin.getText('3 closed sessions')).toBeVisible();
-  await expect(admin.getText('50.0%').first()).toBeVisible();
+  await expect(admin.screen.locator('body')).toMatchAriaSnapshot(`
+    - heading "Overall attendance"
+    - text: /^50.0% 3 closed sessions/
+  `);
   await expect(admin.getRow(ANA)).toContainText('66.7%');
   await expect(admin.getRow(TOM)).toContainText('33.3%');
 });

@@ -1,4 +1,8 @@
-import { test as baseTest, expect } from '@playwright/test';
+import {
+  test as baseTest,
+  expect,
+  type ConsoleMessage,
+} from '@playwright/test';
 import { RoomDriver } from './room-driver';
 
 const EXPECTED_CONSOLE_ERRORS = [
@@ -8,6 +12,16 @@ const EXPECTED_CONSOLE_ERRORS = [
   /cleardot\.gif.*Content Security Policy/,
 ];
 
+// The app catches unexpected exceptions and logs them as warnings.
+const CAUGHT_PROGRAMMING_ERROR = /^(Type|Reference|Range|Syntax)Error/;
+
+function isPageError(message: ConsoleMessage): boolean {
+  const text = message.text();
+  return message.type() === 'error'
+    ? !EXPECTED_CONSOLE_ERRORS.some(pattern => pattern.test(text))
+    : CAUGHT_PROGRAMMING_ERROR.test(text);
+}
+
 export { expect };
 
 export const test = baseTest.extend<{ room: RoomDriver }>({
@@ -15,10 +29,7 @@ export const test = baseTest.extend<{ room: RoomDriver }>({
     const errors: string[] = [];
     page.on('pageerror', error => errors.push(error.stack ?? error.message));
     page.on('console', message => {
-      const isExpected = EXPECTED_CONSOLE_ERRORS.some(pattern =>
-        pattern.test(message.text()),
-      );
-      if (message.type() === 'error' && !isExpected) {
+      if (isPageError(message)) {
         errors.push(message.text());
       }
     });
