@@ -1,13 +1,15 @@
 import type { Clock } from '../src/device/clock';
+import type { Burst } from './burst';
+import type { FrameCipher } from './frame-cipher';
 import type { Radio, ServiceUuid } from './radio';
 import { Timer } from './timer';
 
 export interface AdvertiserOptions {
   clock: Clock;
   radio: Radio;
+  cipher: FrameCipher;
   /** Returns null when there is nothing to send. */
-  takeNextUuid(): ServiceUuid | null;
-  getBurstMs(): number;
+  takeBurst(): Burst | null;
 }
 
 /** Sends frames in consecutive bursts, since the radio advertises one UUID at a time. */
@@ -27,12 +29,11 @@ export class Advertiser {
     if (!this.isEnabled || this.burstTimer.isPending()) {
       return;
     }
-    const uuid = this.options.takeNextUuid();
-    if (uuid !== null) {
-      const burstMs = this.options.getBurstMs();
-      this.burstTimer.schedule(() => this.requestBurst(), burstMs);
+    const burst = this.options.takeBurst();
+    if (burst) {
+      this.burstTimer.schedule(() => this.requestBurst(), burst.durationMs);
     }
-    this.setAdvert(uuid);
+    this.setAdvert(burst && this.options.cipher.encryptFrame(burst.frame));
   }
 
   setEnabled(isEnabled: boolean): void {

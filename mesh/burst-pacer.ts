@@ -24,7 +24,7 @@ export class BurstPacer {
   }
 
   /** Returns true if a burst is due, and then schedules the next. */
-  takeBurst(): boolean {
+  claimDueBurst(): boolean {
     if (!this.isDue) {
       return false;
     }

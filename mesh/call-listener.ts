@@ -1,14 +1,14 @@
 import {
   ANDROID_IDLE_GAP_MS,
   ANDROID_SCAN_START_INTERVAL_MS,
-  IDLE_WINDOW_MS,
+  IOS_IDLE_WINDOW_MS,
   IOS_IDLE_GAP_MS,
 } from './constants';
 import type { MeshContext } from './mesh-context';
 import { Timer } from './timer';
 
 const IDLE_CYCLES = {
-  ios: { windowMs: IDLE_WINDOW_MS, gapMs: IOS_IDLE_GAP_MS },
+  ios: { windowMs: IOS_IDLE_WINDOW_MS, gapMs: IOS_IDLE_GAP_MS },
   // The limit on scan starts fixes the period, so a short gap needs a long window.
   android: {
     windowMs: ANDROID_SCAN_START_INTERVAL_MS - ANDROID_IDLE_GAP_MS,

@@ -1,49 +1,68 @@
 // Every tuning constant of the protocol. docs/mesh.md explains how they interact.
 
-/** Each frame is advertised for a random time in this range. */
-export const MIN_BURST_MS = 300;
-export const MAX_BURST_MS = 600;
+/** The fast phase is the start of a round. It lasts this long for each attendee. */
+export const FAST_PHASE_MS_PER_MEMBER = 25;
+export const MIN_FAST_PHASE_MS = 3_000;
 
-/** The mean interval between a phone's check-in bursts, per pending attendee. */
-export const CHECK_IN_SPREAD_MS = 11;
+/** Bursts in the fast phase. An iPhone sends about three packets to an Android's one. */
+export const FAST_BURST_MS = {
+  ios: { ownCheckIn: 230, other: 190 },
+  android: { ownCheckIn: 430, other: 230 },
+};
+/** Other bursts last a random time in this range, long enough for a radio that switches slowly. */
+export const MIN_STEADY_BURST_MS = 300;
+export const MAX_STEADY_BURST_MS = 700;
+
+/** Per pending attendee: the spread of first check-ins, and the mean interval of repeats. */
+export const FIRST_CHECK_IN_SPREAD_MS = 2.5;
+export const FAST_CHECK_IN_SPREAD_MS = 6;
+export const STEADY_CHECK_IN_SPREAD_MS = 13;
 export const MIN_CHECK_IN_INTERVAL_MS = 800;
 export const BEACON_INTERVAL_MS = 2_000;
 
 /** Listening for calls while no capture is open. */
-export const IDLE_WINDOW_MS = 600;
-export const IOS_IDLE_GAP_MS = 1_200;
+export const IOS_IDLE_WINDOW_MS = 500;
+export const IOS_IDLE_GAP_MS = 1_000;
 export const ANDROID_IDLE_GAP_MS = 2_000;
 /** Android refuses a sixth scan start within 30 s. */
 export const ANDROID_SCAN_START_INTERVAL_MS = 6_100;
 export const SCAN_RETRY_MS = 2_000;
 
 /** Listening during a capture. */
-export const LISTEN_WINDOW_MS = 900;
+export const LISTEN_WINDOW_MS = 800;
 /** The gaps between windows are sized so that about this many phones listen at once. */
-export const UNCONFIRMED_LISTENER_COUNT = 32;
+export const UNCONFIRMED_LISTENER_COUNT = 20;
 export const CONFIRMED_LISTENER_COUNT = 16;
 export const MIN_CONFIRMED_GAP_MS = 3_000;
 export const MAX_LISTEN_GAP_MS = 12_000;
-/** An unconfirmed phone that gets fewer check-in reports in a window keeps listening. */
-export const LOW_TRAFFIC_REPORT_COUNT = 12;
+/** A window with fewer check-in reports than this has low traffic. */
+export const LOW_TRAFFIC_REPORT_COUNT = 8;
 
-/** A relay heard above this strength covers the listener's surroundings. */
+/** A relay heard at this strength or more covers the listener's surroundings. */
 export const NEARBY_RELAY_RSSI_DBM = -65;
-/** How many phones of the whole group take a term of duty although they are covered. */
-export const RANDOM_RELAY_COUNT = 16;
-export const DUTY_TERM_MS = 5_000;
-export const RELAY_ATTEMPT_COUNT = 3;
+/** Divided by the group size, the chance of taking relay duty although covered. */
+export const RANDOM_DUTY_WEIGHT = { ios: 6, android: 18 };
+export const DUTY_TERM_MS = 4_000;
+/** Leaves time for a page to show that the lead heard the check-in directly. */
+export const RELAY_DELAY_MS = 500;
 export const RELAY_RETRY_MS = 1_000;
+export const RELAY_ATTEMPT_COUNT = 3;
 
 /** The order in which a phone on duty fills its bursts. An empty slot is skipped. */
 export const DUTY_SLOTS = [
   'call',
   'relay',
-  'page',
   'relay',
   'page',
+  'relay',
+  'relay',
+  'page',
+  'relay',
   'relay',
 ] as const;
+
+/** With several rounds on one phone, an open capture has first claim on all but one in this many bursts. */
+export const RESULT_BURST_PERIOD = 3;
 
 /** RFC 6762 advises at most 10 updates a minute. */
 export const NETWORK_PUBLISH_INTERVAL_MS = 6_000;

@@ -6,6 +6,7 @@ import {
   splitSealedResult,
 } from '../src/domain/mesh/partial-result';
 import { ChunkSchedule } from './chunk-schedule';
+import { FAST_PHASE_MS_PER_MEMBER, MIN_FAST_PHASE_MS } from './constants';
 import type { ChunkFrame } from './frame';
 import { getPageIndex, PageSet } from './page-set';
 
@@ -57,6 +58,15 @@ export class Downlink {
   /** A lower bound: a phone that opens late has seen only some of the pages. */
   getGroupSize(): number {
     return Math.max(this.call.pendingCount, this.pages.getMemberCount());
+  }
+
+  isInFastPhase(): boolean {
+    const durationMs = this.getGroupSize() * FAST_PHASE_MS_PER_MEMBER;
+    return this.getElapsedMs() < Math.max(durationMs, MIN_FAST_PHASE_MS);
+  }
+
+  isLeadAndroid(): boolean {
+    return !this.call.isLeadIos;
   }
 
   isConfirmed(memberNumber: number): boolean {

@@ -6,19 +6,15 @@ import {
   MAX_LISTEN_GAP_MS,
   MIN_CONFIRMED_GAP_MS,
   NEARBY_RELAY_RSSI_DBM,
-  RANDOM_RELAY_COUNT,
+  RANDOM_DUTY_WEIGHT,
   UNCONFIRMED_LISTENER_COUNT,
 } from './constants';
-import type { Frame } from './frame';
+import type { Downlink } from './downlink';
+import { isOriginalCheckIn, type Frame } from './frame';
 import type { MeshContext } from './mesh-context';
 import { getJitterFactor } from './random-range';
 import { Timer } from './timer';
-
-export interface DutyInputs {
-  getGroupSize(): number;
-  getPendingCount(): number;
-  isAwaitingConfirmation(): boolean;
-}
+import type { Uplink } from './uplink';
 
 /** The gap between windows at which `listenerCount` of `phoneCount` phones listen at once. */
 function computeGapMs(phoneCount: number, listenerCount: number): number {
@@ -33,15 +29,17 @@ function computeGapMs(phoneCount: number, listenerCount: number): number {
  */
 export class DutyCycle {
   private readonly context: MeshContext;
-  private readonly inputs: DutyInputs;
+  private readonly downlink: Downlink;
+  private readonly uplink: Uplink;
   private readonly timer: Timer;
   private isInTerm = false;
   private nearbyRelayHeardAt = -Infinity;
   private checkInReportCount = 0;
 
-  constructor(context: MeshContext, inputs: DutyInputs) {
+  constructor(context: MeshContext, downlink: Downlink, uplink: Uplink) {
     this.context = context;
-    this.inputs = inputs;
+    this.downlink = downlink;
+    this.uplink = uplink;
     this.timer = new Timer(context.clock);
   }
 
@@ -51,7 +49,7 @@ export class DutyCycle {
       this.startTerm();
     } else {
       const { getRandomInRange } = this.context;
-      this.startGap(getRandomInRange(0, this.getUnconfirmedGapMs()));
+      this.startGap(getRandomInRange(0, this.getHighTrafficGapMs()));
     }
   }
 
@@ -65,28 +63,40 @@ export class DutyCycle {
   }
 
   recordReport(frame: Frame, rssi: number | null): void {
-    if (frame.hopCount === 1) {
-      this.checkInReportCount += frame.kind === 'checkIn' ? 1 : 0;
-    } else if (rssi !== null && rssi >= NEARBY_RELAY_RSSI_DBM) {
+    if (isOriginalCheckIn(frame)) {
+      this.checkInReportCount += 1;
+    }
+    if (frame.hopCount > 1 && rssi !== null && rssi >= NEARBY_RELAY_RSSI_DBM) {
       this.nearbyRelayHeardAt = this.context.clock.getMonotonicTime();
     }
   }
 
-  private startNextPhase(): void {
-    const { clock, radio, getRandomInRange } = this.context;
-    const isCovered =
-      clock.getMonotonicTime() - this.nearbyRelayHeardAt <= LISTEN_WINDOW_MS;
-    const { canAdvertise } = radio.getState();
-    if (canAdvertise && (!isCovered || this.isRandomlySelected())) {
+  private startNextStep(): void {
+    const { radio, getRandomInRange } = this.context;
+    const isSelected = this.isNeededForCoverage() || this.isRandomlySelected();
+    if (isSelected && radio.getState().canAdvertise) {
       this.startTerm();
     } else {
-      this.startGap(this.getMeanGapMs() * getJitterFactor(getRandomInRange));
+      const meanGapMs = this.uplink.getOwnFrame()
+        ? this.getUnconfirmedGapMs()
+        : this.getConfirmedGapMs();
+      this.startGap(meanGapMs * getJitterFactor(getRandomInRange));
     }
   }
 
+  /** High traffic means that many phones are deciding at once, so each is less likely to be needed. */
+  private isNeededForCoverage(): boolean {
+    const { clock, getRandomInRange } = this.context;
+    return (
+      clock.getMonotonicTime() - this.nearbyRelayHeardAt > LISTEN_WINDOW_MS &&
+      getRandomInRange(0, this.checkInReportCount) < LOW_TRAFFIC_REPORT_COUNT
+    );
+  }
+
   private isRandomlySelected(): boolean {
-    const groupSize = this.inputs.getGroupSize();
-    return this.context.getRandomInRange(0, groupSize) < RANDOM_RELAY_COUNT;
+    const { radio, getRandomInRange } = this.context;
+    const weight = RANDOM_DUTY_WEIGHT[radio.platform];
+    return getRandomInRange(0, this.downlink.getGroupSize()) < weight;
   }
 
   private startTerm(): void {
@@ -109,24 +119,33 @@ export class DutyCycle {
   private startScan(durationMs: number): void {
     this.checkInReportCount = 0;
     this.context.scanner.acquireScan(this, () =>
-      this.timer.schedule(() => this.startNextPhase(), durationMs),
+      this.timer.schedule(() => this.startNextStep(), durationMs),
     );
   }
 
-  private getMeanGapMs(): number {
-    if (!this.inputs.isAwaitingConfirmation()) {
-      const groupSize = this.inputs.getGroupSize();
-      const gapMs = computeGapMs(groupSize, CONFIRMED_LISTENER_COUNT);
-      return Math.max(gapMs, MIN_CONFIRMED_GAP_MS);
-    }
-    // Low traffic means that most pending members are absent, so few phones compete to scan.
-    return this.checkInReportCount < LOW_TRAFFIC_REPORT_COUNT
-      ? 0
-      : this.getUnconfirmedGapMs();
+  /** Low traffic means that most pending members are absent, so few phones compete to scan. */
+  private getUnconfirmedGapMs(): number {
+    const hasLowTraffic = this.checkInReportCount < LOW_TRAFFIC_REPORT_COUNT;
+    return hasLowTraffic ? 0 : this.getHighTrafficGapMs();
   }
 
-  private getUnconfirmedGapMs(): number {
-    const pendingCount = this.inputs.getPendingCount();
-    return computeGapMs(pendingCount, UNCONFIRMED_LISTENER_COUNT);
+  /** A scanning iPhone uses up scan responses that an Android lead and its bridges need. */
+  private getHighTrafficGapMs(): number {
+    const { downlink, context } = this;
+    return downlink.isLeadAndroid() && context.radio.platform === 'ios'
+      ? computeGapMs(downlink.getPendingCount(), UNCONFIRMED_LISTENER_COUNT)
+      : 0;
+  }
+
+  private getConfirmedGapMs(): number {
+    const { downlink, context } = this;
+    const isBridge =
+      downlink.isLeadAndroid() && context.radio.platform === 'android';
+    if (isBridge && downlink.isInFastPhase()) {
+      return 0;
+    }
+    const groupSize = downlink.getGroupSize();
+    const gapMs = computeGapMs(groupSize, CONFIRMED_LISTENER_COUNT);
+    return Math.max(gapMs, MIN_CONFIRMED_GAP_MS);
   }
 }

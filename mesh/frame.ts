@@ -6,6 +6,7 @@ import type {
   MeshStop,
 } from '../src/device/mesh-transport';
 import { ROUND_ID_BYTES, SESSION_HINT_BYTES } from '../src/domain/ids';
+import { RESULT_CHUNK_BYTES } from '../src/domain/mesh/partial-result';
 import { PROOF_BYTES, VERSION_HINT_MODULUS } from '../src/domain/mesh/proofs';
 import {
   getRoundId,
@@ -24,16 +25,18 @@ export interface ChunkFrame extends FrameHeader {
 export type Frame = MeshCall | MeshCheckIn | MeshStop | ChunkFrame;
 
 export const FRAME_BYTES = 16;
-export const CHUNK_BYTES = 10;
+export const CHUNK_BYTES = RESULT_CHUNK_BYTES;
 
 /** Stands in for the round id in calls and beacons: "RWv1". A new wire format takes a new tag. */
 const PROTOCOL_TAG = '52577631';
 const KINDS = ['call', 'checkIn', 'stop', 'page', 'result'] as const;
 
+const LEAD_IS_IOS_BIT = 0b1000_0000;
+const KIND_MASK = 0b0111_0000;
 const KIND_SHIFT = 4;
-const FROM_IOS_BIT = 0b1000;
-const LEAD_CAN_SCAN_BIT = 0b0100;
-const HOP_COUNT_MASK = 0b0011;
+const FROM_IOS_BIT = 0b0000_1000;
+const LEAD_CAN_SCAN_BIT = 0b0000_0100;
+const HOP_COUNT_MASK = 0b0000_0011;
 
 const TAG_OFFSET = 1;
 const CALL_OFFSETS = { secret: 5, hint: 11, elapsed: 14, pacing: 15 };
@@ -44,6 +47,11 @@ const CHUNK_OFFSETS = { index: 5, chunk: 6 };
 /** The pending count travels as a 5-bit logarithm. */
 const PENDING_STEPS_PER_DOUBLING = 3;
 const MAX_PENDING_STEP = 31;
+
+/** True for a check-in as the member's own phone sends it. */
+export function isOriginalCheckIn(frame: Frame): boolean {
+  return frame.kind === 'checkIn' && frame.hopCount === 1;
+}
 
 function encodePacing({ pendingCount, versionHint }: MeshCall): number {
   const exponent = Math.log2(Math.max(1, pendingCount));
@@ -68,6 +76,7 @@ export function encodeFrame(frame: Frame, isFromIos: boolean): Uint8Array {
 
   const isCall = frame.kind === 'call';
   bytes[0] =
+    (isCall && frame.isLeadIos ? LEAD_IS_IOS_BIT : 0) |
     (KINDS.indexOf(frame.kind) << KIND_SHIFT) |
     (isFromIos ? FROM_IOS_BIT : 0) |
     (isCall && frame.canLeadScan ? LEAD_CAN_SCAN_BIT : 0) |
@@ -108,7 +117,7 @@ function decodeBody(
   const readHex = (offset: number, byteCount: number) =>
     bytesToHex(bytes.subarray(offset, offset + byteCount));
   const header = view.getUint8(0);
-  const kind = KINDS[header >> KIND_SHIFT];
+  const kind = KINDS[(header & KIND_MASK) >> KIND_SHIFT];
   const hopCount = header & HOP_COUNT_MASK;
 
   if (kind === undefined || hopCount === 0) {
@@ -125,6 +134,7 @@ function decodeBody(
       sessionHint: readHex(CALL_OFFSETS.hint, SESSION_HINT_BYTES),
       elapsedMs: view.getUint8(CALL_OFFSETS.elapsed) * 1000,
       canLeadScan: (header & LEAD_CAN_SCAN_BIT) !== 0,
+      isLeadIos: (header & LEAD_IS_IOS_BIT) !== 0,
       ...decodePacing(view.getUint8(CALL_OFFSETS.pacing)),
     };
   }

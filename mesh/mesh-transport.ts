@@ -13,15 +13,16 @@ import type {
 import type { RandomSource } from '../src/device/random';
 import type { Unsubscribe } from '../src/device/subscription';
 import { Advertiser } from './advertiser';
+import { BurstScheduler, createSteadyBurst } from './burst';
 import { BurstPacer } from './burst-pacer';
 import { CallListener } from './call-listener';
-import { BEACON_INTERVAL_MS, MAX_BURST_MS, MIN_BURST_MS } from './constants';
+import { BEACON_INTERVAL_MS } from './constants';
 import type { Frame } from './frame';
 import { FrameCipher } from './frame-cipher';
 import type { LocalNetwork } from './local-network';
 import type { MeshContext } from './mesh-context';
 import { NetworkCarrier } from './network-carrier';
-import type { Radio, ServiceUuid } from './radio';
+import type { Radio } from './radio';
 import { createRandomRange } from './random-range';
 import { RoundChannel } from './round-channel';
 import { Scanner } from './scanner';
@@ -34,10 +35,6 @@ export interface MeshTransportOptions {
   lifecycle: AppLifecycle;
 }
 
-interface FrameSource {
-  takeBluetoothFrame(): Frame | null;
-}
-
 /** Connects the rounds and beacons of one phone to its radio and its local network. */
 class RadioMeshTransport implements MeshTransport {
   private readonly radio: Radio;
@@ -48,8 +45,7 @@ class RadioMeshTransport implements MeshTransport {
   private readonly callListener: CallListener;
   private readonly networkCarrier: NetworkCarrier | undefined;
   private readonly handlers = new Set<(message: MeshMessage) => void>();
-  /** In order of insertion, least recently served first. */
-  private readonly sources = new Set<FrameSource>();
+  private readonly scheduler = new BurstScheduler();
   private channels: readonly RoundChannel[] = [];
   private hasGroups = false;
 
@@ -63,8 +59,8 @@ class RadioMeshTransport implements MeshTransport {
     this.advertiser = new Advertiser({
       clock,
       radio,
-      takeNextUuid: () => this.takeNextUuid(),
-      getBurstMs: () => getRandomInRange(MIN_BURST_MS, MAX_BURST_MS),
+      cipher,
+      takeBurst: () => this.scheduler.takeBurst(),
     });
     this.context = {
       clock,
@@ -123,19 +119,20 @@ class RadioMeshTransport implements MeshTransport {
 
   openRound(call: MeshCall, role: MeshRole): MeshRound {
     const { groupId, roundId } = call;
+    const isLeadIos = call.isLeadIos ?? this.radio.platform === 'ios';
     const channel: RoundChannel = new RoundChannel({
       context: this.context,
-      call,
+      call: { ...call, isLeadIos },
       role,
       onChunkAdded: kind =>
         this.emitMessage({ kind: `${kind}Update`, groupId, roundId }),
       onCaptureClosed: () => this.updateCarriers(),
       onDisposed: () => {
-        this.sources.delete(channel);
+        this.scheduler.sources.delete(channel);
         this.setChannels(this.channels.filter(other => other !== channel));
       },
     });
-    this.sources.add(channel);
+    this.scheduler.sources.add(channel);
     // Started first, so it can take over the call listener's scan without a restart.
     channel.start();
     this.setChannels([...this.channels, channel]);
@@ -145,14 +142,18 @@ class RadioMeshTransport implements MeshTransport {
   startBeacon(createBeacon: () => MeshCheckIn | null): Unsubscribe {
     const pacer = new BurstPacer(this.context, () => BEACON_INTERVAL_MS);
     const source = {
-      takeBluetoothFrame: () => (pacer.takeBurst() ? createBeacon() : null),
+      isCapturing: () => true,
+      takeBurst: () => {
+        const beacon = pacer.claimDueBurst() ? createBeacon() : null;
+        return beacon && createSteadyBurst(beacon, this.context);
+      },
     };
-    this.sources.add(source);
+    this.scheduler.sources.add(source);
     pacer.scheduleBurst(0);
     this.updateCarriers();
     return () => {
       pacer.stop();
-      this.sources.delete(source);
+      this.scheduler.sources.delete(source);
       this.updateCarriers();
     };
   }
@@ -171,7 +172,7 @@ class RadioMeshTransport implements MeshTransport {
     this.context.scanner.setEnabled(isRadioOn && canScan);
     this.callListener.setEnabled(isRadioOn && canScan && !isCapturing);
     this.advertiser.setEnabled(
-      isRadioOn && canAdvertise && this.sources.size > 0,
+      isRadioOn && canAdvertise && this.scheduler.sources.size > 0,
     );
     this.networkCarrier?.setEnabled(isActive && this.channels.length > 0);
   }
@@ -183,19 +184,6 @@ class RadioMeshTransport implements MeshTransport {
         channel.groupId === groupId &&
         (roundId === null || channel.roundId === roundId),
     );
-  }
-
-  private takeNextUuid(): ServiceUuid | null {
-    for (const source of this.sources) {
-      const frame = source.takeBluetoothFrame();
-      const uuid = frame && this.cipher.encryptFrame(frame);
-      if (uuid) {
-        this.sources.delete(source);
-        this.sources.add(source);
-        return uuid;
-      }
-    }
-    return null;
   }
 
   private receiveFrame(frame: Frame | null, rssi: number | null): void {

@@ -2,6 +2,7 @@ import type { Clock } from '../src/device/clock';
 import type { MeshCheckIn, MeshStop } from '../src/device/mesh-transport';
 import {
   RELAY_ATTEMPT_COUNT,
+  RELAY_DELAY_MS,
   RELAY_QUEUE_CAPACITY,
   RELAY_RETRY_MS,
 } from './constants';
@@ -19,7 +20,7 @@ interface Entry {
   frame: UplinkFrame;
   /** Lowest first: when any phone last relayed it, or a random negative number if none has. */
   priority: number;
-  retryAt: number;
+  dueAt: number;
   remainingAttemptCount: number;
 }
 
@@ -64,13 +65,13 @@ export class RelayQueue {
   takeNextFrame(): UplinkFrame | null {
     const now = this.clock.getMonotonicTime();
     const [entry] = [...this.entries.values()]
-      .filter(({ retryAt }) => retryAt <= now)
+      .filter(({ dueAt }) => dueAt <= now)
       .sort((first, second) => first.priority - second.priority);
     if (!entry) {
       return null;
     }
     entry.priority = now;
-    entry.retryAt = now + RELAY_RETRY_MS;
+    entry.dueAt = now + RELAY_RETRY_MS;
     entry.remainingAttemptCount -= 1;
     if (entry.remainingAttemptCount === 0) {
       this.entries.delete(entry.frame.proof);
@@ -87,7 +88,7 @@ export class RelayQueue {
     this.entries.set(frame.proof, {
       frame,
       priority: frame.hopCount > 1 ? now : this.getRandomInRange(-1, 0),
-      retryAt: now,
+      dueAt: now + RELAY_DELAY_MS,
       remainingAttemptCount: RELAY_ATTEMPT_COUNT,
     });
   }

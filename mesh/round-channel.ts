@@ -5,6 +5,12 @@ import type {
 } from '../src/device/mesh-transport';
 import { MAX_HOP_COUNT } from '../src/domain/limits';
 import type { PartialResult } from '../src/domain/mesh/partial-result';
+import {
+  createFastBurst,
+  createSteadyBurst,
+  type Burst,
+  type BurstSource,
+} from './burst';
 import { DUTY_SLOTS } from './constants';
 import { Downlink } from './downlink';
 import { DutyCycle } from './duty-cycle';
@@ -23,7 +29,7 @@ export interface RoundChannelOptions {
 }
 
 /** Decides what this phone sends, and when it listens, for one round. */
-export class RoundChannel implements MeshRound {
+export class RoundChannel implements MeshRound, BurstSource {
   readonly groupId: string;
   readonly roundId: string;
   readonly result: PartialResult;
@@ -45,11 +51,7 @@ export class RoundChannel implements MeshRound {
     this.downlink = new Downlink(context.clock, call);
     this.result = this.downlink.result;
     this.uplink = new Uplink(context, this.downlink);
-    this.dutyCycle = new DutyCycle(context, {
-      getGroupSize: () => this.downlink.getGroupSize(),
-      getPendingCount: () => this.downlink.getPendingCount(),
-      isAwaitingConfirmation: () => this.uplink.getOwnFrame() !== null,
-    });
+    this.dutyCycle = new DutyCycle(context, this.downlink, this.uplink);
   }
 
   start(): void {
@@ -138,20 +140,26 @@ export class RoundChannel implements MeshRound {
     ) {
       return;
     }
+    if (this.downlink.isLeadAndroid()) {
+      this.bridgeFrame(frame, incrementHopCount(frame));
+    }
     if (this.isOnDuty()) {
       this.uplink.relayQueue.addFrame(frame);
       this.context.requestBurst();
-    } else {
-      this.bridgeFrame(frame, incrementHopCount(frame));
     }
   }
 
-  takeBluetoothFrame(): Frame | null {
-    return (
+  takeBurst(): Burst | null {
+    const frame =
       this.uplink.takeDueOwnFrame() ??
       this.takeBridgedFrame() ??
-      (this.isOnDuty() ? this.takeDutyFrame() : null)
-    );
+      (this.isOnDuty() ? this.takeDutyFrame() : null);
+    if (!frame) {
+      return null;
+    }
+    return this.downlink.isInFastPhase()
+      ? createFastBurst(frame, this.context)
+      : createSteadyBurst(frame, this.context);
   }
 
   /** Every peer on a network receives a frame directly, so attendees repeat nothing there. */
@@ -182,7 +190,10 @@ export class RoundChannel implements MeshRound {
    */
   private bridgeFrame(received: Frame, forwarded: Frame | null): void {
     const isAndroid = this.context.radio.platform === 'android';
-    if (received.isFromIos && isAndroid && !this.isOnDuty()) {
+    const isIosOriginal = received.isFromIos && received.hopCount === 1;
+    // After the fast phase, bridging could starve the duty slots, which forward the same frames.
+    const hasCapacity = !this.isOnDuty() || this.downlink.isInFastPhase();
+    if (isAndroid && isIosOriginal && hasCapacity) {
       this.bridgedFrame = forwarded;
       this.context.requestBurst();
     }

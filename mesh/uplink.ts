@@ -1,5 +1,10 @@
 import { BurstPacer } from './burst-pacer';
-import { CHECK_IN_SPREAD_MS, MIN_CHECK_IN_INTERVAL_MS } from './constants';
+import {
+  FAST_CHECK_IN_SPREAD_MS,
+  FIRST_CHECK_IN_SPREAD_MS,
+  MIN_CHECK_IN_INTERVAL_MS,
+  STEADY_CHECK_IN_SPREAD_MS,
+} from './constants';
 import type { Downlink } from './downlink';
 import type { MeshContext } from './mesh-context';
 import { RelayQueue, type UplinkFrame } from './relay-queue';
@@ -16,9 +21,7 @@ export class Uplink {
     this.context = context;
     this.downlink = downlink;
     this.relayQueue = new RelayQueue(context.clock, context.getRandomInRange);
-    this.pacer = new BurstPacer(context, () =>
-      Math.max(this.getSpreadMs(), MIN_CHECK_IN_INTERVAL_MS),
-    );
+    this.pacer = new BurstPacer(context, () => this.getIntervalMs());
   }
 
   getOwnFrame(): UplinkFrame | null {
@@ -29,7 +32,8 @@ export class Uplink {
   setOwnFrame(frame: UplinkFrame | null): void {
     this.ownFrame = frame;
     if (frame) {
-      const remainingMs = this.getSpreadMs() - this.downlink.getElapsedMs();
+      const spreadMs = this.getContenderCount() * FIRST_CHECK_IN_SPREAD_MS;
+      const remainingMs = spreadMs - this.downlink.getElapsedMs();
       this.pacer.scheduleBurst(this.context.getRandomInRange(0, remainingMs));
     } else {
       this.pacer.stop();
@@ -37,7 +41,7 @@ export class Uplink {
   }
 
   takeDueOwnFrame(): UplinkFrame | null {
-    return this.pacer.takeBurst() ? this.ownFrame : null;
+    return this.pacer.claimDueBurst() ? this.ownFrame : null;
   }
 
   isFrameConfirmed(frame: UplinkFrame): boolean {
@@ -53,9 +57,16 @@ export class Uplink {
     }
   }
 
-  private getSpreadMs(): number {
-    return this.ownFrame?.kind === 'checkIn'
-      ? this.downlink.getPendingCount() * CHECK_IN_SPREAD_MS
-      : 0;
+  private getIntervalMs(): number {
+    const spreadMs = this.downlink.isInFastPhase()
+      ? FAST_CHECK_IN_SPREAD_MS
+      : STEADY_CHECK_IN_SPREAD_MS;
+    const intervalMs = this.getContenderCount() * spreadMs;
+    return Math.max(intervalMs, MIN_CHECK_IN_INTERVAL_MS);
+  }
+
+  /** A stop does not wait for pending check-ins. */
+  private getContenderCount(): number {
+    return this.ownFrame?.kind === 'stop' ? 0 : this.downlink.getPendingCount();
   }
 }

@@ -36,6 +36,8 @@ export interface MeshCall extends FrameHeader {
   /** See `getVersionHint`. */
   versionHint: number;
   canLeadScan: boolean;
+  /** Set by the transport on a received call. */
+  isLeadIos?: boolean;
 }
 
 export interface MeshCheckIn extends FrameHeader {
