@@ -1,6 +1,6 @@
 import {
-  selectLiveCount,
-  type LiveCount,
+  selectLiveTotals,
+  type LiveTotals,
 } from '../redux/selectors/live-count-selectors';
 import { selectLiveRound } from '../redux/selectors/round-selectors';
 import { useAppSelector } from './useAppSelector';
@@ -11,12 +11,12 @@ import { useAppSelector } from './useAppSelector';
  */
 export function useLiveCountValue<Value extends number | boolean>(
   groupId: string,
-  getValue: (liveCount: LiveCount) => Value,
+  getValue: (totals: LiveTotals) => Value,
 ): Value {
   const { value } = useAppSelector(
     state => ({
       isLive: selectLiveRound(state, groupId) !== undefined,
-      value: getValue(selectLiveCount(state, groupId)),
+      value: getValue(selectLiveTotals(state, groupId)),
     }),
     (previous, next) => !next.isLive || previous.value === next.value,
   );

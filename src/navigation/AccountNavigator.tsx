@@ -48,30 +48,47 @@ export function AccountNavigator() {
 
   function renderScreens() {
     if (needsName) {
-      return <Stack.Screen name="DisplayName" component={DisplayNameScreen} />;
+      return (
+        <Stack.Screen
+          name="DisplayName"
+          getComponent={() => DisplayNameScreen}
+        />
+      );
     }
     if (needsPrimer) {
       return (
         <Stack.Screen
           name="PermissionsPrimer"
-          component={PermissionsPrimerScreen}
+          getComponent={() => PermissionsPrimerScreen}
         />
       );
     }
     return (
       <>
-        <Stack.Screen name="Groups" component={GroupsScreen} />
-        <Stack.Screen name="CreateGroup" component={CreateGroupScreen} />
-        <Stack.Screen name="JoinGroup" component={JoinGroupScreen} />
-        <Stack.Screen name="Group" component={GroupTabs} />
-        <Stack.Screen name="EditGroup" component={EditGroupScreen} />
-        <Stack.Screen name="AddMember" component={AddMemberScreen} />
-        <Stack.Screen name="CreateSession" component={CreateSessionScreen} />
-        <Stack.Screen name="EditSession" component={EditSessionScreen} />
-        <Stack.Screen name="Session" component={SessionScreen} />
-        <Stack.Screen name="LiveCapture" component={LiveCaptureScreen} />
-        <Stack.Screen name="MyStats" component={MyStatsScreen} />
-        <Stack.Screen name="Profile" component={ProfileScreen} />
+        <Stack.Screen name="Groups" getComponent={() => GroupsScreen} />
+        <Stack.Screen
+          name="CreateGroup"
+          getComponent={() => CreateGroupScreen}
+        />
+        <Stack.Screen name="JoinGroup" getComponent={() => JoinGroupScreen} />
+        <Stack.Screen name="Group" getComponent={() => GroupTabs} />
+        <Stack.Screen name="EditGroup" getComponent={() => EditGroupScreen} />
+        <Stack.Screen name="AddMember" getComponent={() => AddMemberScreen} />
+        <Stack.Screen
+          name="CreateSession"
+          getComponent={() => CreateSessionScreen}
+        />
+        <Stack.Screen
+          name="EditSession"
+          getComponent={() => EditSessionScreen}
+        />
+        <Stack.Screen name="Session" getComponent={() => SessionScreen} />
+        <Stack.Screen
+          name="LiveCapture"
+          getComponent={() => LiveCaptureScreen}
+        />
+        <Stack.Screen name="MyStats" getComponent={() => MyStatsScreen} />
+        <Stack.Screen name="Profile" getComponent={() => ProfileScreen} />
       </>
     );
   }

@@ -68,19 +68,19 @@ export function GroupTabs({ route }: StackProps<'Group'>) {
       >
         <Tabs.Screen
           name="Sessions"
-          component={SessionsScreen}
+          getComponent={() => SessionsScreen}
           initialParams={{ groupId }}
           options={createTabOptions(t('group.sessionsTab'), CalendarDays)}
         />
         <Tabs.Screen
           name="Members"
-          component={MembersScreen}
+          getComponent={() => MembersScreen}
           initialParams={{ groupId }}
           options={createTabOptions(t('group.membersTab'), Users)}
         />
         <Tabs.Screen
           name="Stats"
-          component={GroupStatsScreen}
+          getComponent={() => GroupStatsScreen}
           initialParams={{ groupId }}
           options={createTabOptions(t('group.statsTab'), ChartColumn)}
         />

@@ -16,8 +16,11 @@ export function RootNavigator() {
     return (
       <ThemedContainer>
         <Stack.Navigator screenOptions={STACK_OPTIONS}>
-          <Stack.Screen name="SignIn" component={SignInScreen} />
-          <Stack.Screen name="SignInCode" component={SignInCodeScreen} />
+          <Stack.Screen name="SignIn" getComponent={() => SignInScreen} />
+          <Stack.Screen
+            name="SignInCode"
+            getComponent={() => SignInCodeScreen}
+          />
         </Stack.Navigator>
       </ThemedContainer>
     );

@@ -82,7 +82,12 @@ const ArrivalName = memo(function ArrivalNameView(arrival: ArrivalNameProps) {
 
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, marginHorizontal: -SPACING.lg },
-  content: { paddingStart: SPACING.lg, paddingEnd: SPACING.sm },
+  content: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingStart: SPACING.lg,
+    paddingEnd: SPACING.sm,
+  },
   name: {
     marginEnd: SPACING.sm,
     paddingHorizontal: SPACING.md,

@@ -7,12 +7,11 @@ import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
 import { usePalette } from '../../hooks/usePalette';
 import { useSecondsLeft } from '../../hooks/useSecondsLeft';
 import { RADII, SPACING } from '../../themes/metrics';
-import { Waves } from '../brand/Waves';
 import { ThemedText } from '../text/ThemedText';
+import { Pulse } from './Pulse';
 
 const DIAMETER = 232;
 const COMPACT_DIAMETER = 184;
-const WAVE_SCALES = [1.07, 1.14];
 
 // Five sixths of a circle of radius 47 in a 100 × 100 view box, open at the bottom.
 const ARC_PATH = 'M26.5 90.7A47 47 0 1 1 73.5 90.7';
@@ -44,11 +43,13 @@ export function CountdownRing({
   const diameter = useIsCompactHeight() ? COMPACT_DIAMETER : DIAMETER;
   return (
     <View style={[styles.ring, { width: diameter, height: diameter }]}>
-      {isSearching && <Waves endScales={WAVE_SCALES} />}
-      <Countdown endsAt={endsAt} />
-      <View style={[styles.disc, { backgroundColor: fillColor }]}>
-        {children}
+      <View style={styles.center}>
+        {isSearching && <Pulse />}
+        <View style={[styles.disc, { backgroundColor: fillColor }]}>
+          {children}
+        </View>
       </View>
+      <Countdown endsAt={endsAt} />
     </View>
   );
 }
@@ -93,12 +94,11 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     alignItems: 'center',
     justifyContent: 'center',
-    marginTop: SPACING.lg,
-    marginBottom: SPACING.md,
+    marginVertical: SPACING.sm,
   },
+  center: { width: '72%', height: '72%' },
   disc: {
-    width: '72%',
-    height: '72%',
+    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.pill,

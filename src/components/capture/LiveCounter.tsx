@@ -31,7 +31,7 @@ export const LiveCounter = memo(function LiveCounterView({
   const { t } = useTranslation();
   const palette = usePalette();
   const isComplete = useLiveCountValue(groupId, isEveryoneHere);
-  const manualCount = useLiveCountValue(groupId, count => count.manualCount);
+  const manualCount = useLiveCountValue(groupId, totals => totals.manualCount);
   const hasRadio = useAppSelector(selectRadioProblem) === null;
   return (
     <View style={styles.centered}>
@@ -65,10 +65,13 @@ export const LiveCounter = memo(function LiveCounterView({
 /** The only part of the ring that renders on each check-in. */
 function CheckInCount({ groupId, manualCount, color }: CheckInCountProps) {
   const { t } = useTranslation();
-  const checkInCount = useLiveCountValue(groupId, count => count.checkInCount);
+  const checkInCount = useLiveCountValue(
+    groupId,
+    totals => totals.checkInCount,
+  );
   const attendeeCount = useLiveCountValue(
     groupId,
-    count => count.attendeeCount,
+    totals => totals.attendeeCount,
   );
   const maxDisplayCount = useIsCompactHeight()
     ? MAX_COMPACT_DISPLAY_COUNT

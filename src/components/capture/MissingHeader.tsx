@@ -32,7 +32,7 @@ export function MissingHeader({
   return (
     <>
       {isComplete ? (
-        <View>
+        <View style={styles.complete}>
           <ThemedText
             role="heading"
             variant="title"
@@ -71,11 +71,12 @@ export function MissingHeader({
 
 function MissingTitle({ groupId }: GroupParams) {
   const { t } = useTranslation();
-  const count = useLiveCountValue(groupId, ({ missing }) => missing.length);
+  const count = useLiveCountValue(groupId, totals => totals.missingCount);
   return <SectionTitle title={t('capture.missing')} count={count} />;
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   title: { flex: 1 },
+  complete: { flexGrow: 1, justifyContent: 'center' },
 });

@@ -1,4 +1,5 @@
 import { useCallback, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import type { Person } from '../../domain/people';
 import { useLiveCountSnapshot } from '../../hooks/useLiveCountSnapshot';
 import { usePeopleSearch } from '../../hooks/usePeopleSearch';
@@ -74,7 +75,14 @@ export function MissingList({
           />
         )
       }
+      ListHeaderComponentStyle={
+        snapshot.withoutCheckIn.length === 0 && styles.fullHeight
+      }
       ListEmptyComponent={query === '' ? null : NoMatches}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  fullHeight: { flexGrow: 1 },
+});

@@ -69,10 +69,10 @@ export function PromptStatus({ state, endsAt }: PromptStatusProps) {
         </CountdownRing>
       )}
       <CheckInSteps state={state} />
-      <ThemedText role="heading" variant="title" isCentered>
+      <ThemedText role="heading" variant="title" isCentered style={styles.text}>
         {title}
       </ThemedText>
-      <ThemedText isMuted isCentered style={styles.message}>
+      <ThemedText isMuted isCentered style={styles.text}>
         {t(`promptState.${state}.message`)}
       </ThemedText>
     </View>
@@ -86,5 +86,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACING.md,
   },
-  message: { maxWidth: 320 },
+  text: { maxWidth: 288 },
 });

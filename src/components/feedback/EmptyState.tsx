@@ -49,6 +49,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xl,
   },
   title: { paddingTop: SPACING.md },
-  message: { maxWidth: 320 },
+  message: { maxWidth: 288 },
   actions: { alignSelf: 'stretch', gap: SPACING.sm, paddingTop: SPACING.xl },
 });

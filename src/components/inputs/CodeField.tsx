@@ -26,6 +26,20 @@ export function CodeField<Values extends FieldValues>({
   const input = useRef<OtpInputRef>(null);
   const { field, validationError } = useFormField(binding);
   const errorMessage = validationError ?? submitError;
+
+  // Accepts a code pasted with spaces. Digits typed after a full code start a new one.
+  function handleChangeText(text: string) {
+    const digits = text.replace(/\D/g, '');
+    const isNewCode =
+      field.value.length === SIGN_IN_CODE_LENGTH &&
+      digits.length > SIGN_IN_CODE_LENGTH;
+    if (digits !== field.value) {
+      input.current?.setValue(
+        isNewCode ? digits.slice(SIGN_IN_CODE_LENGTH) : digits,
+      );
+    }
+  }
+
   return (
     <LabeledField label={t('signIn.code')} errorMessage={errorMessage}>
       <OtpInput
@@ -39,10 +53,8 @@ export function CodeField<Values extends FieldValues>({
         textProps={{ maxFontSizeMultiplier: 1.3 }}
         textInputProps={{
           'aria-label': t('signIn.code'),
-          // By default a code pasted with spaces is cut short.
           maxLength: undefined,
-          onChangeText: text =>
-            input.current?.setValue(text.replace(/\D/g, '')),
+          onChangeText: handleChangeText,
         }}
         theme={{
           containerStyle: { gap: SPACING.sm },

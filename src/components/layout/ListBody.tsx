@@ -45,6 +45,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingBottom: SPACING.lg,
   },
-  header: { gap: SPACING.md, paddingBottom: SPACING.sm },
+  header: { flexGrow: 1, gap: SPACING.md, paddingBottom: SPACING.sm },
   gap: { height: SPACING.sm },
 });

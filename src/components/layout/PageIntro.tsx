@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { SPACING } from '../../themes/metrics';
 import { Logo } from '../brand/Logo';
 import { ThemedText } from '../text/ThemedText';
@@ -12,9 +13,10 @@ interface PageIntroProps {
 /** The logo, title and lead sentence of a first-run screen. */
 export function PageIntro({ title, message }: PageIntroProps) {
   const isCompact = useIsCompactHeight();
+  const isKeyboardVisible = useIsKeyboardVisible();
   return (
     <View style={styles.intro}>
-      <Logo size={isCompact ? 56 : 88} />
+      {!isKeyboardVisible && <Logo size={isCompact ? 56 : 88} />}
       <ThemedText role="heading" variant="title" isCentered>
         {title}
       </ThemedText>

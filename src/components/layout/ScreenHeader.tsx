@@ -57,9 +57,10 @@ const styles = StyleSheet.create({
   middle: {
     flex: 1,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACING.sm,
+    columnGap: SPACING.sm,
   },
   title: { flexShrink: 1 },
   menu: { width: MIN_TARGET_SIZE },

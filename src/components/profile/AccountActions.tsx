@@ -8,6 +8,7 @@ import { useDevice } from '../../hooks/useDevice';
 import { useDialog } from '../../hooks/useDialog';
 import { useAccount, useServices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
+import { selectLastAdminGroupNames } from '../../redux/selectors/member-selectors';
 import { selectHasUnsentWork } from '../../redux/selectors/sync-selectors';
 import { SPACING } from '../../themes/metrics';
 import { MenuRow } from '../buttons/MenuRow';
@@ -42,10 +43,16 @@ export function AccountActions() {
   }
 
   function confirmDelete() {
+    const groupNames = selectLastAdminGroupNames(store.getState()).join(', ');
     showDialog({
       type: 'confirm',
       title: t('profile.deleteTitle'),
-      message: t('profile.deleteMessage'),
+      message: [
+        t('profile.deleteMessage'),
+        groupNames && t('profile.deleteBlockedMessage', { groupNames }),
+      ]
+        .filter(Boolean)
+        .join('\n\n'),
       confirmLabel: t('profile.delete'),
       isDestructive: true,
       onConfirm: auth.deleteAccount,

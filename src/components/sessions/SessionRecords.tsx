@@ -70,24 +70,26 @@ export function SessionRecords({ session }: SessionRecordsProps) {
       renderItem={({ item }) => <StatusRow {...item} onSetStatus={setStatus} />}
       summary={<SessionOverview session={session} />}
       header={
-        <>
-          <WrapRow justifyContent="space-between">
-            <ThemedText role="heading" variant="heading">
-              {t('session.attendees')}
-            </ThemedText>
-            <UnsyncedChip groupOrSessionId={sessionId} />
-          </WrapRow>
-          <View style={styles.filters}>
-            <View style={styles.search}>
-              <SearchField query={query} onChange={setQuery} />
+        rows.length > 0 && (
+          <>
+            <WrapRow justifyContent="space-between">
+              <ThemedText role="heading" variant="heading">
+                {t('session.attendees')}
+              </ThemedText>
+              <UnsyncedChip groupOrSessionId={sessionId} />
+            </WrapRow>
+            <View style={styles.filters}>
+              <View style={styles.search}>
+                <SearchField query={query} onChange={setQuery} />
+              </View>
+              <FilterToggle
+                label={t('status.absent')}
+                isOn={isFiltering}
+                onToggle={toggleFilter}
+              />
             </View>
-            <FilterToggle
-              label={t('status.absent')}
-              isOn={isFiltering}
-              onToggle={toggleFilter}
-            />
-          </View>
-        </>
+          </>
+        )
       }
       ListEmptyComponent={renderEmptyState()}
     />

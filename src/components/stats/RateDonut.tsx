@@ -18,15 +18,20 @@ export const RateDonut = memo(function RateDonutView({
   const { t } = useTranslation();
   const palette = usePalette();
   const rateText = formatRate(t, rate);
+  const { positive, negative } = palette.tones;
+  const slices =
+    rate === null
+      ? [{ size: 1, color: palette.border }]
+      : [
+          { size: presentCount, color: positive.solid },
+          { size: absentCount, color: negative.solid },
+        ];
   return (
     <DonutChart
       accessibilityLabel={t('stats.sessionRate', { rate: rateText })}
-      data={[
-        { label: t('status.present'), count: presentCount },
-        { label: t('status.absent'), count: absentCount },
-      ]}
-      labelKey="label"
-      valueKey="count"
+      data={slices}
+      valueKey="size"
+      colorKey="color"
       width={CHART_SIZE}
       height={CHART_SIZE}
       innerRadiusRatio={0.78}

@@ -11,7 +11,7 @@ export function createChartTheme(palette: Palette): CartesianChartTheme {
     axis: palette.border,
     text: palette.text,
     mutedText: palette.mutedText,
-    series: [palette.tones.positive.solid, palette.tones.negative.solid],
+    series: [palette.accent],
     typography: {
       fontFamily: FONTS.regular,
       axisLabelSize: TEXT_STYLES.chip.fontSize,

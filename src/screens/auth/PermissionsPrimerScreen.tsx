@@ -1,16 +1,13 @@
 import Bell from 'lucide-react-native/icons/bell';
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
-import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Wifi from 'lucide-react-native/icons/wifi';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/buttons/ActionButton';
-import { Card } from '../../components/layout/Card';
 import { Footer } from '../../components/layout/Footer';
 import { PageIntro } from '../../components/layout/PageIntro';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { PermissionReason } from '../../components/notices/PermissionReason';
-import { IconCaption } from '../../components/text/IconCaption';
 import { useAccount } from '../../hooks/useServices';
 
 const REASONS = [
@@ -37,9 +34,6 @@ export function PermissionsPrimerScreen() {
             message={t(`permissions.${name}Message`)}
           />
         ))}
-        <Card>
-          <IconCaption icon={MapPinOff} text={t('permissions.privacy')} />
-        </Card>
       </ScrollBody>
       <Footer>
         <ActionButton

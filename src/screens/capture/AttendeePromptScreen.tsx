@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../components/buttons/ActionButton';
+import { ButtonRow } from '../../components/buttons/ButtonRow';
 import { PillButton } from '../../components/buttons/PillButton';
 import { ImHereButton } from '../../components/capture/ImHereButton';
 import { PromptStatus } from '../../components/capture/PromptStatus';
@@ -72,21 +73,23 @@ export function AttendeePromptScreen({
         )}
       </ScrollBody>
       <Footer staysAboveKeyboard>
-        {promptState === 'unauthorized' && <SettingsButton />}
-        {promptState === 'otherPhone' && (
-          <ActionButton
-            label={t('countedPhone.confirm')}
-            task={keys.claimPhone}
+        <ButtonRow>
+          {promptState === 'unauthorized' && <SettingsButton />}
+          {promptState === 'otherPhone' && (
+            <ActionButton
+              label={t('countedPhone.confirm')}
+              task={keys.claimPhone}
+            />
+          )}
+          {promptState === 'cannotScan' && !isBeaconActive && (
+            <ImHereButton groupId={groupId} />
+          )}
+          <PillButton
+            label={t(isLive ? 'prompt.hide' : 'common.done')}
+            variant={isLive ? 'secondary' : 'primary'}
+            onPress={onDismiss}
           />
-        )}
-        {promptState === 'cannotScan' && !isBeaconActive && (
-          <ImHereButton groupId={groupId} />
-        )}
-        <PillButton
-          label={t(isLive ? 'prompt.hide' : 'common.done')}
-          variant={isLive ? 'secondary' : 'primary'}
-          onPress={onDismiss}
-        />
+        </ButtonRow>
       </Footer>
     </Screen>
   );

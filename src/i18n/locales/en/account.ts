@@ -15,22 +15,23 @@ export const signIn = {
 
 export const displayName = {
   title: 'What’s your name?',
-  message: 'Your groups see it on their attendance lists.',
+  message: 'This is how you appear on your groups’ attendance lists.',
   label: 'Display name',
   placeholder: 'First and last name',
 } as const;
 
 export const permissions = {
-  title: 'Let nearby phones count you',
-  message: 'Your phone will ask for these next.',
+  title: 'Allow nearby access',
+  message:
+    'Your phone will ask for these. Rollwave never uses GPS or your location.',
   bluetoothTitle: 'Bluetooth',
   bluetoothMessage:
     'Phones in the room find each other with it, even with no internet.',
   networkTitle: 'Local network',
-  networkMessage: 'Where there is WiFi, it helps check-ins through.',
+  networkMessage: 'Where there is WiFi, your check-in can travel over it too.',
   notificationsTitle: 'Notifications',
-  notificationsMessage: 'They tell you whether you were marked present.',
-  privacy: 'Rollwave never uses GPS or your location.',
+  notificationsMessage:
+    'When attendance ends, you hear whether you were counted.',
   refusedTitle: 'Bluetooth permission is off',
   refusedMessage:
     'Automatic capture will not work until you allow it in Settings.',
@@ -60,4 +61,6 @@ export const profile = {
   deleteTitle: 'Delete your account?',
   deleteMessage:
     'You leave all your groups, and your past records stay as “Deleted user”. This cannot be undone.',
+  deleteBlockedMessage:
+    'First hand over or delete the groups where you are the only admin: {{groupNames}}.',
 } as const;

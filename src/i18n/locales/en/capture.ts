@@ -60,7 +60,7 @@ export const radioWarning = {
 
 export const prompt = {
   open: 'Attendance open — keep the app open',
-  ended: 'Attendance has ended',
+  ended: 'Attendance ended',
   hide: 'Hide',
   imHere: "I'm here",
   beaconActive: 'Checking you in — keep the app open',

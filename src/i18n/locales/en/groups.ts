@@ -91,6 +91,7 @@ export const stats = {
   noAttendeesTitle: 'No attendees yet',
   noAttendeesMessage: 'Share the join code from the Members tab.',
   emptyTitle: 'No results yet',
-  emptyMessage: 'Your results appear here once attendance has been taken.',
+  emptyMessage:
+    'Results appear here once attendance has been taken in a group that you attend.',
   exportAll: 'Export all',
 } as const;
