@@ -7,7 +7,6 @@ import {
   MAX_NOTE_LENGTH,
   MAX_SESSION_TITLE_LENGTH,
 } from './limits';
-import { isTimeZone } from './zoned-time';
 
 // What people type, for forms and the server alike. Each message is an InputErrorCode.
 
@@ -77,7 +76,8 @@ export const timeSchema = z
   .min(0, withError('dateInvalid'))
   .max(LATEST_TIME, withError('dateInvalid'));
 
-export const timeZoneSchema = z.string().max(64).refine(isTimeZone);
+/** Checks only the form: a captured session must not be refused over a zone the server lacks. */
+export const timeZoneSchema = z.string().regex(/^[\w+:/-]{1,64}$/);
 
 export const emailSchema = z
   .string()
