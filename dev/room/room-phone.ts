@@ -3,7 +3,7 @@ import type { PhoneOptions } from '../stand-ins/phone-system';
 import { SimulatedPhone } from '../stand-ins/simulated-phone';
 
 /** `launching` lasts until the app hides the splash screen. */
-export type AppState = 'signingIn' | 'launching' | 'running' | 'closed';
+export type AppState = 'signingIn' | 'launching' | 'running';
 
 export interface PhoneLabel {
   /** Unique in the room. It is also the title of the phone's iframe. */
@@ -11,7 +11,7 @@ export interface PhoneLabel {
   description?: string;
 }
 
-/** A phone with a screen: an iframe that exists while its app is open. */
+/** A phone with a screen: each launch of its app is an iframe. */
 export class RoomPhone extends SimulatedPhone {
   readonly name: string;
   readonly description: string;
@@ -22,11 +22,6 @@ export class RoomPhone extends SimulatedPhone {
     super(options);
     this.name = options.name;
     this.description = options.description ?? '';
-  }
-
-  closeApp(): void {
-    this.kill();
-    this.appState.set('closed');
   }
 
   /** Kills the app first if it is running. */

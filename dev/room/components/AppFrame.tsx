@@ -5,7 +5,7 @@ import { useObservable } from './useObservable';
 export function AppFrame({ phone }: { phone: RoomPhone }) {
   const appState = useObservable(phone.appState);
   const launchCount = useObservable(phone.launchCount);
-  if (appState === 'signingIn' || appState === 'closed') {
+  if (appState === 'signingIn') {
     return null;
   }
   return (

@@ -10,7 +10,6 @@ const COVER_TEXTS: Record<AppState, string | undefined> = {
   signingIn: 'Signing in…',
   launching: 'Opening Rollwave…',
   running: undefined,
-  closed: 'Rollwave is closed',
 };
 
 function ScreenCover({ phone }: { phone: RoomPhone }) {
@@ -23,8 +22,9 @@ function ScreenCover({ phone }: { phone: RoomPhone }) {
 }
 
 export function PhoneCard({ phone }: { phone: RoomPhone }) {
+  const isSigningIn = useObservable(phone.appState) === 'signingIn';
   return (
-    <section className="phone-card" aria-label={phone.name}>
+    <section className="phone-card" aria-label={phone.name} inert={isSigningIn}>
       <header>
         <span className="initials">{getInitials(phone.name)}</span>
         <h2>{phone.name}</h2>
