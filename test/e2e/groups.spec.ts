@@ -118,3 +118,21 @@ test('deleting a group removes it for every member', async ({ room }) => {
   await expect(admin.getText('No groups yet')).toBeVisible();
   await expect(attendee.getText('No groups yet')).toBeVisible();
 });
+
+test('saving a new group again after a lost reply creates one group', async ({
+  room,
+}) => {
+  await room.seedAccounts([ADMIN]);
+  const admin = await room.addPhone(ADMIN);
+  await admin.system.dropNextReply('createGroup');
+  await admin.tapButton('Create group');
+  await admin.getField('Group name').fill('Bio 101');
+  await admin.tapButton('Save');
+  await expect(admin.errorText).toContainText('needs an internet connection');
+
+  await admin.tapButton('Save');
+  await expect(getJoinCode(admin)).toBeVisible();
+  await admin.tapButton('Back');
+
+  await expect(admin.getCard('Bio 101')).toHaveCount(1);
+});

@@ -30,6 +30,14 @@ export class SystemDriver {
     await handle.evaluate((phone, value) => phone.setInternet(value), mode);
   }
 
+  async dropNextReply(callableName: string) {
+    const handle = await this.getHandle();
+    await handle.evaluate(
+      (phone, name) => phone.link!.dropNextReply(name),
+      callableName,
+    );
+  }
+
   async setBluetooth(isOn: boolean) {
     const handle = await this.getHandle();
     await handle.evaluate((phone, value) => phone.setBluetooth(value), isOn);
