@@ -1,27 +1,42 @@
-import { sum } from 'es-toolkit';
-import { Transaction, WriteBatch } from 'firebase-admin/firestore';
+import { mock } from 'node:test';
+import { sumBy } from 'es-toolkit';
+import {
+  QuerySnapshot,
+  Transaction,
+  WriteBatch,
+} from 'firebase-admin/firestore';
 
 const WRITE_METHODS = ['create', 'set', 'update', 'delete'] as const;
 
-/** Counts the documents that `operation` reads and writes in this process's transactions. */
+/** Firestore bills an empty result or a count as one read. */
+function countBilledReads(snapshot: unknown): number {
+  return snapshot instanceof QuerySnapshot ? Math.max(snapshot.size, 1) : 1;
+}
+
+/**
+ * Counts the documents that `operation` reads and writes in this process's transactions.
+ * The spies are Node's, because the benchmark runs outside Jest.
+ */
 export async function countOperations(operation: () => Promise<unknown>) {
-  const lookupSpy = jest.spyOn(Transaction.prototype, 'getAll');
-  const querySpy = jest.spyOn(Transaction.prototype, 'get');
+  const lookupSpy = mock.method(Transaction.prototype, 'getAll');
+  const querySpy = mock.method(Transaction.prototype, 'get');
   const writeSpies = WRITE_METHODS.map(method =>
-    jest.spyOn(WriteBatch.prototype, method),
+    mock.method(WriteBatch.prototype, method),
   );
   try {
     await operation();
     const querySnapshots = await Promise.all(
-      querySpy.mock.results.map(({ value }) => value),
+      querySpy.mock.calls.map(({ result }) => result),
     );
-    // Firestore bills an empty result or a count as one read.
-    const queryReadCount = sum(querySnapshots.map(({ size }) => size || 1));
+    const lookupCount = sumBy(
+      lookupSpy.mock.calls,
+      call => call.arguments.length,
+    );
     return {
-      readCount: lookupSpy.mock.calls.flat().length + queryReadCount,
-      writeCount: sum(writeSpies.map(spy => spy.mock.calls.length)),
+      readCount: lookupCount + sumBy(querySnapshots, countBilledReads),
+      writeCount: sumBy(writeSpies, spy => spy.mock.callCount()),
     };
   } finally {
-    [lookupSpy, querySpy, ...writeSpies].forEach(spy => spy.mockRestore());
+    mock.reset();
   }
 }
