@@ -47,7 +47,7 @@ export function GroupTabs({ route }: StackProps<'Group'>) {
   const group = useAppSelector(state => selectGroup(state, groupId));
 
   if (!group) {
-    return <MissingScreen subject="group" />;
+    return <MissingScreen groupId={groupId} />;
   }
 
   return (

@@ -26,4 +26,5 @@ export const FONT_SCALE_LIMITS: Partial<Record<TextVariant, number>> = {
   display: 1.1,
   figure: 1.4,
   title: 1.5,
+  heading: 1.8,
 };

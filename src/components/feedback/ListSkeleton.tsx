@@ -10,7 +10,10 @@ export function ListSkeleton() {
   const palette = usePalette();
   return (
     <View accessible role="progressbar" aria-label={t('common.loading')}>
-      <Skeleton backgroundColor={palette.card} highlightColor={palette.border}>
+      <Skeleton
+        backgroundColor={palette.tones.neutral.tint}
+        highlightColor={palette.card}
+      >
         <View>
           <View style={styles.row} />
           <View style={styles.row} />

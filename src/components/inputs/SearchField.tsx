@@ -1,6 +1,7 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { IconButton } from '../buttons/IconButton';
 import { TextField } from './TextField';
 
@@ -12,11 +13,12 @@ interface SearchFieldProps {
 
 export function SearchField({ query, autoFocus, onChange }: SearchFieldProps) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   return (
     <TextField
       role="searchbox"
       label={t('search.label')}
-      placeholder={t('search.label')}
+      placeholder={t(isLargeText ? 'search.shortLabel' : 'search.label')}
       icon={Search}
       value={query}
       onChangeText={onChange}

@@ -41,7 +41,7 @@ export function TextField({
     <View
       style={[styles.field, { backgroundColor: palette.field, borderColor }]}
     >
-      <View style={styles.icon}>
+      <View style={[styles.icon, inputProps.multiline && styles.firstLineIcon]}>
         <Icon color={palette.mutedText} size={ICON_SIZES.medium} />
       </View>
       <TextInput
@@ -68,8 +68,8 @@ const styles = StyleSheet.create({
     borderRadius: RADII.card,
     borderWidth: BORDER_WIDTH,
   },
+  firstLineIcon: { height: INPUT_HEIGHT },
   icon: {
-    height: INPUT_HEIGHT,
     justifyContent: 'center',
     paddingStart: SPACING.md,
   },

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { SPACING } from '../../themes/metrics';
@@ -15,9 +16,22 @@ export function ListBody<Item>({
   header,
   ...listProps
 }: ListBodyProps<Item>) {
+  const navigation = useNavigation();
+  const list = useRef<FlatList<Item>>(null);
   const isKeyboardVisible = useIsKeyboardVisible();
+
+  // Without the summary, the search field is at the top of the list.
+  useEffect(() => {
+    if (isKeyboardVisible && navigation.isFocused()) {
+      list.current?.scrollToOffset({ offset: 0, animated: false });
+    }
+  }, [isKeyboardVisible, navigation]);
+
   return (
     <FlatList
+      ref={list}
+      // Android would detach a search field that the keyboard covers, which blurs it.
+      removeClippedSubviews={false}
       initialNumToRender={8}
       maxToRenderPerBatch={6}
       windowSize={3}
@@ -45,6 +59,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingBottom: SPACING.lg,
   },
-  header: { flexGrow: 1, gap: SPACING.md, paddingBottom: SPACING.sm },
+  header: { flexGrow: 1, gap: SPACING.md, paddingBottom: SPACING.md },
   gap: { height: SPACING.sm },
 });

@@ -17,10 +17,10 @@ export function PageIntro({ title, message }: PageIntroProps) {
   return (
     <View style={styles.intro}>
       {!isKeyboardVisible && <Logo size={isCompact ? 56 : 88} />}
-      <ThemedText role="heading" variant="title" isCentered>
+      <ThemedText role="heading" variant="title" isCentered style={styles.text}>
         {title}
       </ThemedText>
-      <ThemedText isMuted isCentered style={styles.message}>
+      <ThemedText isMuted isCentered style={styles.text}>
         {message}
       </ThemedText>
     </View>
@@ -29,5 +29,5 @@ export function PageIntro({ title, message }: PageIntroProps) {
 
 const styles = StyleSheet.create({
   intro: { alignItems: 'center', gap: SPACING.sm, paddingBottom: SPACING.md },
-  message: { width: '100%', maxWidth: 300 },
+  text: { width: '100%', maxWidth: 300 },
 });

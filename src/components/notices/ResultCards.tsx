@@ -1,3 +1,5 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleX from 'lucide-react-native/icons/circle-x';
 import { useTranslation } from 'react-i18next';
 import { useTaskRunner } from '../../hooks/useAction';
 import { useAppSelector } from '../../hooks/useAppSelector';
@@ -61,7 +63,8 @@ function ResultCard({ group, session, status, onDismiss }: ResultCardProps) {
   );
   return (
     <Banner
-      {...STATUS_APPEARANCES[status]}
+      tone={STATUS_APPEARANCES[status].tone}
+      icon={status === 'present' ? CircleCheck : CircleX}
       title={t(`status.${status}`)}
       message={t('groups.result', {
         groupName: group.name,

@@ -1,47 +1,26 @@
 import type { PropsWithChildren } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../../themes/metrics';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { Tone } from '../../themes/palettes';
-import { ThemedText } from '../text/ThemedText';
+import { ListRow } from '../layout/ListRow';
 import { Avatar } from './Avatar';
 
 interface PersonRowProps extends PropsWithChildren {
   name: string;
   /** Shown under the name. Falsy entries are left out. */
-  details?: readonly (string | false | null)[];
+  details: readonly (string | false | null)[];
   tone?: Tone;
 }
 
-/** An avatar and a name, with `children` at the trailing edge. */
-export function PersonRow({
-  name,
-  details = [],
-  tone,
-  children,
-}: PersonRowProps) {
-  const caption = details.filter(Boolean).join(' · ');
+/** The avatar is left out when large text needs its width. */
+export function PersonRow({ name, details, tone, children }: PersonRowProps) {
+  const isLargeText = useIsLargeText();
   return (
-    <View role="listitem" style={styles.row}>
-      <Avatar name={name} tone={tone} />
-      <View accessible style={styles.text}>
-        <ThemedText variant="label">{name}</ThemedText>
-        {caption !== '' && (
-          <ThemedText variant="caption" isMuted>
-            {caption}
-          </ThemedText>
-        )}
-      </View>
+    <ListRow
+      leading={!isLargeText && <Avatar name={name} tone={tone} />}
+      title={name}
+      caption={details.filter(Boolean).join(' · ')}
+    >
       {children}
-    </View>
+    </ListRow>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    minHeight: 48,
-  },
-  text: { flex: 1 },
-});

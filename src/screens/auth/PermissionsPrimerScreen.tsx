@@ -3,11 +3,12 @@ import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import Wifi from 'lucide-react-native/icons/wifi';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/buttons/ActionButton';
+import { IconBadge } from '../../components/feedback/IconBadge';
 import { Footer } from '../../components/layout/Footer';
+import { ListRow } from '../../components/layout/ListRow';
 import { PageIntro } from '../../components/layout/PageIntro';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
-import { PermissionReason } from '../../components/notices/PermissionReason';
 import { useAccount } from '../../hooks/useServices';
 
 const REASONS = [
@@ -27,11 +28,11 @@ export function PermissionsPrimerScreen() {
           message={t('permissions.message')}
         />
         {REASONS.map(({ name, icon }) => (
-          <PermissionReason
+          <ListRow
             key={name}
-            icon={icon}
+            leading={<IconBadge icon={icon} tone="positive" size={44} />}
             title={t(`permissions.${name}Title`)}
-            message={t(`permissions.${name}Message`)}
+            caption={t(`permissions.${name}Message`)}
           />
         ))}
       </ScrollBody>

@@ -54,6 +54,7 @@ export function AttendeePromptScreen({
             role="heading"
             variant="title"
             isCentered
+            maxFontSizeMultiplier={1.1}
             style={styles.title}
           >
             {t(isLive ? 'prompt.open' : 'prompt.ended')}

@@ -22,7 +22,7 @@ export function EditGroupScreen({
   }
 
   if (!group) {
-    return <MissingScreen subject="group" />;
+    return <MissingScreen groupId={groupId} />;
   }
   const { name, description } = group;
   return (

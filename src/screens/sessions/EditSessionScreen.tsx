@@ -24,7 +24,7 @@ export function EditSessionScreen({
   }
 
   if (!session) {
-    return <MissingScreen subject="session" />;
+    return <MissingScreen groupId={groupId} />;
   }
   const { title, note, scheduledAt, timeZone } = session;
   return (

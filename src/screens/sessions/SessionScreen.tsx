@@ -25,7 +25,7 @@ export function SessionScreen({ route }: StackProps<'Session'>) {
     selectSession(state, groupId, sessionId),
   );
   if (!session) {
-    return <MissingScreen subject="session" />;
+    return <MissingScreen groupId={groupId} />;
   }
   return isAdmin ? (
     <AdminView session={session} />

@@ -1,7 +1,7 @@
 export const signIn = {
   tagline: 'Attendance in one tap, with no internet and no location.',
   email: 'Email',
-  emailPlaceholder: 'Your email address',
+  emailPlaceholder: 'Your email',
   sendCode: 'Send code',
   passkey: 'Sign in with a passkey',
   codeTitle: 'Check your email',
@@ -21,9 +21,8 @@ export const displayName = {
 } as const;
 
 export const permissions = {
-  title: 'Allow nearby access',
-  message:
-    'Your phone will ask for these. Rollwave never uses GPS or your location.',
+  title: 'Let nearby phones count you',
+  message: 'Rollwave never uses GPS or your location.',
   bluetoothTitle: 'Bluetooth',
   bluetoothMessage:
     'Phones in the room find each other with it, even with no internet.',

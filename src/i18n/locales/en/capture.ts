@@ -88,8 +88,7 @@ export const promptState = {
   },
   otherPhone: {
     title: 'Count this phone instead?',
-    message:
-      'You are counted with another phone. Open the app there, or switch to this one.',
+    message: 'You are counted with another phone. Use that one, or switch.',
   },
   off: {
     title: 'Turn on Bluetooth to be counted',

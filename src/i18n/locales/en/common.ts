@@ -2,7 +2,6 @@ export const common = {
   appName: 'Rollwave',
   back: 'Back',
   cancel: 'Cancel',
-  close: 'Close',
   continue: 'Continue',
   dismiss: 'Dismiss',
   done: 'Done',
@@ -15,6 +14,7 @@ export const common = {
 
 export const search = {
   label: 'Search by name',
+  shortLabel: 'Search',
   clear: 'Clear search',
   emptyTitle: 'Nobody by that name',
   emptyMessage: 'Check the spelling, or clear the search.',
