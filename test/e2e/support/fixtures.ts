@@ -10,6 +10,8 @@ const EXPECTED_CONSOLE_ERRORS = [
   /^Failed to load resource/,
   /Could not reach Cloud Firestore backend/,
   /cleardot\.gif.*Content Security Policy/,
+  // A reply that the gateway dropped has no headers.
+  /us-central1.*blocked by CORS policy/,
 ];
 
 // The app catches unexpected exceptions and logs them as warnings.
