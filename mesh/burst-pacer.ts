@@ -16,7 +16,6 @@ export class BurstPacer {
   }
 
   scheduleBurst(delayMs: number): void {
-    this.isDue = false;
     this.timer.schedule(() => {
       this.isDue = true;
       this.context.requestBurst();
@@ -28,6 +27,7 @@ export class BurstPacer {
     if (!this.isDue) {
       return false;
     }
+    this.isDue = false;
     const jitterFactor = getJitterFactor(this.context.getRandomInRange);
     this.scheduleBurst(this.getIntervalMs() * jitterFactor);
     return true;

@@ -4,7 +4,7 @@ import {
   MIN_STEADY_BURST_MS,
   RESULT_BURST_PERIOD,
 } from './constants';
-import { isOriginalCheckIn, type Frame } from './frame';
+import type { Frame } from './frame';
 import type { MeshContext } from './mesh-context';
 
 /** One frame, advertised for `durationMs`. */
@@ -21,7 +21,8 @@ export interface BurstSource {
 
 export function createFastBurst(frame: Frame, { radio }: MeshContext): Burst {
   const { ownCheckIn, other } = FAST_BURST_MS[radio.platform];
-  return { frame, durationMs: isOriginalCheckIn(frame) ? ownCheckIn : other };
+  const isOwnCheckIn = frame.kind === 'checkIn' && frame.hopCount === 1;
+  return { frame, durationMs: isOwnCheckIn ? ownCheckIn : other };
 }
 
 export function createSteadyBurst(

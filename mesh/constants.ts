@@ -16,7 +16,7 @@ export const MAX_STEADY_BURST_MS = 700;
 /** Per pending attendee: the spread of first check-ins, and the mean interval of repeats. */
 export const FIRST_CHECK_IN_SPREAD_MS = 2.5;
 export const FAST_CHECK_IN_SPREAD_MS = 6;
-export const STEADY_CHECK_IN_SPREAD_MS = 13;
+export const STEADY_CHECK_IN_SPREAD_MS = 22;
 export const MIN_CHECK_IN_INTERVAL_MS = 800;
 export const BEACON_INTERVAL_MS = 2_000;
 
@@ -35,13 +35,15 @@ export const UNCONFIRMED_LISTENER_COUNT = 20;
 export const CONFIRMED_LISTENER_COUNT = 16;
 export const MIN_CONFIRMED_GAP_MS = 3_000;
 export const MAX_LISTEN_GAP_MS = 12_000;
-/** A window with fewer check-in reports than this has low traffic. */
-export const LOW_TRAFFIC_REPORT_COUNT = 8;
+/** A window with check-ins from fewer phones than this has low traffic. */
+export const LOW_TRAFFIC_SENDER_COUNT = 4;
 
 /** A relay heard at this strength or more covers the listener's surroundings. */
 export const NEARBY_RELAY_RSSI_DBM = -65;
 /** Divided by the group size, the chance of taking relay duty although covered. */
-export const RANDOM_DUTY_WEIGHT = { ios: 6, android: 18 };
+export const RANDOM_DUTY_WEIGHT = { ios: 9, android: 18 };
+/** In low traffic, the same chance is this weight divided by the number counted so far. */
+export const LOW_TRAFFIC_DUTY_WEIGHT = 18;
 export const DUTY_TERM_MS = 4_000;
 /** Leaves time for a page to show that the lead heard the check-in directly. */
 export const RELAY_DELAY_MS = 500;

@@ -48,16 +48,20 @@ export class Downlink {
     return this.hopsToLead;
   }
 
+  getConfirmedCount(): number {
+    return this.pages.getMemberCount();
+  }
+
   getPendingCount(): number {
     const isLead = this.hopsToLead === 0;
     return isLead
-      ? this.call.pendingCount - this.pages.getMemberCount()
+      ? this.call.pendingCount - this.getConfirmedCount()
       : this.lowestPendingCount;
   }
 
   /** A lower bound: a phone that opens late has seen only some of the pages. */
   getGroupSize(): number {
-    return Math.max(this.call.pendingCount, this.pages.getMemberCount());
+    return Math.max(this.call.pendingCount, this.getConfirmedCount());
   }
 
   isInFastPhase(): boolean {

@@ -2,7 +2,8 @@ import {
   CONFIRMED_LISTENER_COUNT,
   DUTY_TERM_MS,
   LISTEN_WINDOW_MS,
-  LOW_TRAFFIC_REPORT_COUNT,
+  LOW_TRAFFIC_DUTY_WEIGHT,
+  LOW_TRAFFIC_SENDER_COUNT,
   MAX_LISTEN_GAP_MS,
   MIN_CONFIRMED_GAP_MS,
   NEARBY_RELAY_RSSI_DBM,
@@ -10,7 +11,7 @@ import {
   UNCONFIRMED_LISTENER_COUNT,
 } from './constants';
 import type { Downlink } from './downlink';
-import { isOriginalCheckIn, type Frame } from './frame';
+import type { Frame } from './frame';
 import type { MeshContext } from './mesh-context';
 import { getJitterFactor } from './random-range';
 import { Timer } from './timer';
@@ -34,7 +35,8 @@ export class DutyCycle {
   private readonly timer: Timer;
   private isInTerm = false;
   private nearbyRelayHeardAt = -Infinity;
-  private checkInReportCount = 0;
+  /** The members heard checking in during the current window or term. */
+  private readonly senderNumbers = new Set<number>();
 
   constructor(context: MeshContext, downlink: Downlink, uplink: Uplink) {
     this.context = context;
@@ -63,8 +65,8 @@ export class DutyCycle {
   }
 
   recordReport(frame: Frame, rssi: number | null): void {
-    if (isOriginalCheckIn(frame)) {
-      this.checkInReportCount += 1;
+    if (frame.kind === 'checkIn' && frame.hopCount === 1) {
+      this.senderNumbers.add(frame.memberNumber);
     }
     if (frame.hopCount > 1 && rssi !== null && rssi >= NEARBY_RELAY_RSSI_DBM) {
       this.nearbyRelayHeardAt = this.context.clock.getMonotonicTime();
@@ -73,6 +75,9 @@ export class DutyCycle {
 
   private startNextStep(): void {
     const { radio, getRandomInRange } = this.context;
+    if (this.hasLowTraffic()) {
+      this.uplink.repeatOwnFrameSoon();
+    }
     const isSelected = this.isNeededForCoverage() || this.isRandomlySelected();
     if (isSelected && radio.getState().canAdvertise) {
       this.startTerm();
@@ -89,14 +94,24 @@ export class DutyCycle {
     const { clock, getRandomInRange } = this.context;
     return (
       clock.getMonotonicTime() - this.nearbyRelayHeardAt > LISTEN_WINDOW_MS &&
-      getRandomInRange(0, this.checkInReportCount) < LOW_TRAFFIC_REPORT_COUNT
+      getRandomInRange(0, this.senderNumbers.size) < LOW_TRAFFIC_SENDER_COUNT
     );
   }
 
+  /** A covered phone may still be the only link to someone, so every phone gets turns. */
   private isRandomlySelected(): boolean {
     const { radio, getRandomInRange } = this.context;
-    const weight = RANDOM_DUTY_WEIGHT[radio.platform];
-    return getRandomInRange(0, this.downlink.getGroupSize()) < weight;
+    const confirmedCount = this.downlink.getConfirmedCount();
+    const chance =
+      this.hasLowTraffic() && confirmedCount > 0
+        ? LOW_TRAFFIC_DUTY_WEIGHT / confirmedCount
+        : RANDOM_DUTY_WEIGHT[radio.platform] / this.downlink.getGroupSize();
+    return getRandomInRange(0, 1) < chance;
+  }
+
+  /** The pending members are absent or far away, so pacing by their number would only add delay. */
+  private hasLowTraffic(): boolean {
+    return this.senderNumbers.size < LOW_TRAFFIC_SENDER_COUNT;
   }
 
   private startTerm(): void {
@@ -117,16 +132,14 @@ export class DutyCycle {
   }
 
   private startScan(durationMs: number): void {
-    this.checkInReportCount = 0;
+    this.senderNumbers.clear();
     this.context.scanner.acquireScan(this, () =>
       this.timer.schedule(() => this.startNextStep(), durationMs),
     );
   }
 
-  /** Low traffic means that most pending members are absent, so few phones compete to scan. */
   private getUnconfirmedGapMs(): number {
-    const hasLowTraffic = this.checkInReportCount < LOW_TRAFFIC_REPORT_COUNT;
-    return hasLowTraffic ? 0 : this.getHighTrafficGapMs();
+    return this.hasLowTraffic() ? 0 : this.getHighTrafficGapMs();
   }
 
   /** A scanning iPhone uses up scan responses that an Android lead and its bridges need. */

@@ -2,18 +2,32 @@ import { ecb } from '@noble/ciphers/aes.js';
 import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
 import type { MeshGroup } from '../src/device/mesh-transport';
 import { DECODE_CACHE_CAPACITY } from './constants';
-import { decodeFrame, encodeFrame, type Frame } from './frame';
+import { decodeFrame, encodeFrame, FRAME_BYTES, type Frame } from './frame';
 import type { ServiceUuid } from './radio';
 
 const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
+const UUID_GROUP_RANGES = [
+  [0, 8],
+  [8, 12],
+  [12, 16],
+  [16, 20],
+  [20, 32],
+];
 
 interface OpenRound {
   groupId: string;
   roundId: string;
 }
 
+interface Candidate {
+  groupId: string;
+  key: Uint8Array;
+  openRoundIds: string[];
+}
+
 export function formatUuid(bytes: Uint8Array): ServiceUuid {
-  return bytesToHex(bytes).replace(/^(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-');
+  const hex = bytesToHex(bytes);
+  return UUID_GROUP_RANGES.map(range => hex.slice(...range)).join('-');
 }
 
 /** A frame is exactly one block, so ECB is the plain block cipher. */
@@ -24,8 +38,10 @@ function createBlockCipher(key: Uint8Array) {
 /** Converts between frames and service UUIDs under the keys of this phone's groups. */
 export class FrameCipher {
   private readonly isIos: boolean;
+  private readonly plaintextBuffer = new Uint8Array(FRAME_BYTES);
   private keysByGroupId = new Map<string, Uint8Array>();
   private openRounds: readonly OpenRound[] = [];
+  private candidates: readonly Candidate[] = [];
   /** A scanner reports each UUID many times. Null marks a foreign one. */
   private readonly cache = new Map<ServiceUuid, Frame | null>();
 
@@ -37,12 +53,12 @@ export class FrameCipher {
     this.keysByGroupId = new Map(
       groups.map(group => [group.groupId, hexToBytes(group.groupKey)]),
     );
-    this.cache.clear();
+    this.updateCandidates();
   }
 
   setOpenRounds(openRounds: readonly OpenRound[]): void {
     this.openRounds = openRounds;
-    this.cache.clear();
+    this.updateCandidates();
   }
 
   /** Returns null if this phone has no key for the frame's group. */
@@ -72,30 +88,31 @@ export class FrameCipher {
     return frame;
   }
 
+  /** Most frames belong to a group with an open round, so those keys are tried first. */
+  private updateCandidates(): void {
+    this.candidates = [...this.keysByGroupId]
+      .map(([groupId, key]) => ({
+        groupId,
+        key,
+        openRoundIds: this.openRounds
+          .filter(round => round.groupId === groupId)
+          .map(round => round.roundId),
+      }))
+      .sort(
+        (first, second) =>
+          second.openRoundIds.length - first.openRoundIds.length,
+      );
+    this.cache.clear();
+  }
+
   private tryEachKey(ciphertext: Uint8Array): Frame | null {
-    // Most frames belong to a group with an open round, so those keys come first.
-    const groupIds = new Set([
-      ...this.openRounds.map(round => round.groupId),
-      ...this.keysByGroupId.keys(),
-    ]);
-    for (const groupId of groupIds) {
-      const frame = this.tryGroupKey(ciphertext, groupId);
+    for (const { groupId, key, openRoundIds } of this.candidates) {
+      createBlockCipher(key).decrypt(ciphertext, this.plaintextBuffer);
+      const frame = decodeFrame(this.plaintextBuffer, groupId, openRoundIds);
       if (frame) {
         return frame;
       }
     }
     return null;
-  }
-
-  private tryGroupKey(ciphertext: Uint8Array, groupId: string): Frame | null {
-    const key = this.keysByGroupId.get(groupId);
-    if (!key) {
-      return null;
-    }
-    const openRoundIds = this.openRounds
-      .filter(round => round.groupId === groupId)
-      .map(round => round.roundId);
-    const plaintext = createBlockCipher(key).decrypt(ciphertext);
-    return decodeFrame(plaintext, groupId, openRoundIds);
   }
 }

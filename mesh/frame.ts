@@ -48,11 +48,6 @@ const CHUNK_OFFSETS = { index: 5, chunk: 6 };
 const PENDING_STEPS_PER_DOUBLING = 3;
 const MAX_PENDING_STEP = 31;
 
-/** True for a check-in as the member's own phone sends it. */
-export function isOriginalCheckIn(frame: Frame): boolean {
-  return frame.kind === 'checkIn' && frame.hopCount === 1;
-}
-
 function encodePacing({ pendingCount, versionHint }: MeshCall): number {
   const exponent = Math.log2(Math.max(1, pendingCount));
   const step = Math.round(exponent * PENDING_STEPS_PER_DOUBLING);
@@ -119,6 +114,7 @@ function decodeBody(
   const header = view.getUint8(0);
   const kind = KINDS[(header & KIND_MASK) >> KIND_SHIFT];
   const hopCount = header & HOP_COUNT_MASK;
+  const isFromIos = (header & FROM_IOS_BIT) !== 0;
 
   if (kind === undefined || hopCount === 0) {
     return null;
@@ -130,6 +126,7 @@ function decodeBody(
       groupId,
       roundId: getRoundId(roundSecret),
       hopCount,
+      isFromIos,
       roundSecret,
       sessionHint: readHex(CALL_OFFSETS.hint, SESSION_HINT_BYTES),
       elapsedMs: view.getUint8(CALL_OFFSETS.elapsed) * 1000,
@@ -145,6 +142,7 @@ function decodeBody(
       groupId,
       roundId,
       hopCount,
+      isFromIos,
       memberNumber: view.getUint16(CHECK_IN_OFFSETS.number),
       generation: view.getUint8(CHECK_IN_OFFSETS.generation),
       timestamp: view.getUint8(CHECK_IN_OFFSETS.timestamp),
@@ -155,11 +153,11 @@ function decodeBody(
     return null;
   }
   if (kind === 'stop') {
-    return { kind, groupId, roundId, hopCount, proof };
+    return { kind, groupId, roundId, hopCount, isFromIos, proof };
   }
   const index = view.getUint8(CHUNK_OFFSETS.index);
   const chunk = readHex(CHUNK_OFFSETS.chunk, CHUNK_BYTES);
-  return { kind, groupId, roundId, hopCount, index, chunk };
+  return { kind, groupId, roundId, hopCount, isFromIos, index, chunk };
 }
 
 /** Returns null unless the block holds the protocol tag or one of `openRoundIds`. */
@@ -168,11 +166,11 @@ export function decodeFrame(
   groupId: string,
   openRoundIds: readonly string[],
 ): Frame | null {
-  const tag = bytesToHex(bytes.slice(TAG_OFFSET, TAG_OFFSET + ROUND_ID_BYTES));
+  const tag = bytesToHex(
+    bytes.subarray(TAG_OFFSET, TAG_OFFSET + ROUND_ID_BYTES),
+  );
   if (tag !== PROTOCOL_TAG && !openRoundIds.includes(tag)) {
     return null;
   }
-  const frame = decodeBody(bytes, groupId, tag === PROTOCOL_TAG ? null : tag);
-  const isFromIos = (createView(bytes).getUint8(0) & FROM_IOS_BIT) !== 0;
-  return frame && { ...frame, isFromIos };
+  return decodeBody(bytes, groupId, tag === PROTOCOL_TAG ? null : tag);
 }

@@ -40,6 +40,13 @@ export class Uplink {
     }
   }
 
+  repeatOwnFrameSoon(): void {
+    if (this.ownFrame) {
+      const { getRandomInRange } = this.context;
+      this.pacer.scheduleBurst(getRandomInRange(0, MIN_CHECK_IN_INTERVAL_MS));
+    }
+  }
+
   takeDueOwnFrame(): UplinkFrame | null {
     return this.pacer.claimDueBurst() ? this.ownFrame : null;
   }

@@ -2,10 +2,10 @@ import type { Unsubscribe } from '../../src/device/subscription';
 import { RadioMedium, type RadioMediumOptions } from './radio-medium';
 import type { ReportObserver } from './reception';
 import {
-  SimulatedPhone,
+  PhoneHardware,
   type PhoneEnvironment,
-  type SimulatedPhoneOptions,
-} from './simulated-phone';
+  type PhoneHardwareOptions,
+} from './phone-hardware';
 
 /** One site, with its Bluetooth medium and one WiFi network. Repeatable from `seed` on a virtual clock. */
 export class RadioSimulator {
@@ -19,8 +19,8 @@ export class RadioSimulator {
     };
   }
 
-  addPhone(options: SimulatedPhoneOptions): SimulatedPhone {
-    return new SimulatedPhone(options, this.environment);
+  addPhone(options: PhoneHardwareOptions): PhoneHardware {
+    return new PhoneHardware(options, this.environment);
   }
 
   onReport(observer: ReportObserver): Unsubscribe {

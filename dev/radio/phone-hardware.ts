@@ -6,7 +6,7 @@ import { SimulatedNetwork } from './simulated-network';
 import { SimulatedRadio, type PhoneModel } from './simulated-radio';
 import type { Station } from './station';
 
-export interface SimulatedPhoneOptions {
+export interface PhoneHardwareOptions {
   model: PhoneModel;
   position: Position;
   /** Defaults to true. */
@@ -20,7 +20,7 @@ export interface PhoneEnvironment {
 }
 
 /** The hardware of one phone and its switches. Everything but WiFi starts on. */
-export class SimulatedPhone {
+export class PhoneHardware {
   /** Identifies the phone to a `ReportObserver`. */
   readonly index: number;
   readonly radio: SimulatedRadio;
@@ -34,7 +34,7 @@ export class SimulatedPhone {
   private isForeground = true;
 
   constructor(
-    { model, position, canAdvertise = true }: SimulatedPhoneOptions,
+    { model, position, canAdvertise = true }: PhoneHardwareOptions,
     { clock, medium, networkPeers }: PhoneEnvironment,
   ) {
     const station = medium.addStation(model === 'ios', position);
@@ -69,7 +69,7 @@ export class SimulatedPhone {
   }
 
   /** Received power before fading; the same in both directions. */
-  getLinkPowerDbm(other: SimulatedPhone): number {
+  getLinkPowerDbm(other: PhoneHardware): number {
     return this.station.linkPowersDbm[other.index]!;
   }
 
