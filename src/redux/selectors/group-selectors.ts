@@ -1,3 +1,5 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import type { GroupState } from '../../domain/group-state';
 import type { Group, Role, Session } from '../../domain/models';
 import { flagNameCollisions, sortByName } from '../../domain/people';
 import { compareBySchedule, isUpcoming } from '../../domain/session';
@@ -53,12 +55,14 @@ export const selectGroupSummaries = createAppSelector(
       .sort((a, b) => a.group.name.localeCompare(b.group.name)),
 );
 
-/** Everyone who is or was a member, by name. */
-export const selectPeople = createAppSelector(
-  [(state, groupId: string) => selectGroupState(state, groupId)?.memberships],
-  (memberships = {}) =>
+/** Everyone who is or was a member, by name. Memoized, because collation is slow. */
+export const listPeople = weakMapMemoize(
+  (memberships: GroupState['memberships'] = {}) =>
     flagNameCollisions(sortByName(Object.values(memberships))),
 );
+
+export const selectPeople = (state: RootState, groupId: string) =>
+  listPeople(selectGroupState(state, groupId)?.memberships);
 
 export const selectCurrentMembers = createAppSelector([selectPeople], people =>
   people.filter(({ active }) => active),

@@ -7,9 +7,10 @@ import { formatCsv } from '../../domain/export/csv';
 import { createCsvFileName } from '../../domain/export/file-name';
 import type { GroupState } from '../../domain/group-state';
 import type { Group, Membership, Session } from '../../domain/models';
-import { flagNameCollisions, sortByName } from '../../domain/people';
+import { flagNameCollisions } from '../../domain/people';
 import { formatSortableTime } from '../../domain/zoned-time';
 import { formatPersonName } from '../../i18n/person-name';
+import { listPeople } from '../../redux/selectors/group-selectors';
 
 const STATUS_LETTERS = { present: 'P', absent: 'A' } as const;
 
@@ -28,8 +29,7 @@ export function createSessionFile(
   session: Session,
 ): CsvFile {
   const sheet = sheets[session.id];
-  const members = sortByName(Object.values(memberships));
-  const rows = listSessionRows(members, session, sheet);
+  const rows = listSessionRows(listPeople(memberships), session, sheet);
   const names = formatNames(
     t,
     rows.map(({ person }) => person),

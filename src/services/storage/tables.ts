@@ -1,3 +1,4 @@
+import { SHOULD_AUTOBATCH } from '@reduxjs/toolkit';
 import type { KeyValueStorage } from '../../device/storage';
 import type { TableName, TableRows } from '../../redux/slices/table-rows';
 import {
@@ -52,7 +53,9 @@ export function createTables(
         ? stored.tryWrite
         : stored.write;
       writeRow(row);
-      store.dispatch(rowStored({ table, row }));
+      // Check-ins can arrive faster than frames, so subscribers are notified once a frame.
+      const meta = { [SHOULD_AUTOBATCH]: table === 'checkIns' };
+      store.dispatch({ ...rowStored({ table, row }), meta });
     },
     remove(table, ids) {
       if (ids.length === 0) {
