@@ -5,6 +5,7 @@ import type { PermissionStatus } from '../../src/device/permissions';
 import type { RandomSource } from '../../src/device/random';
 import type { LinkMode, NetworkLink } from '../network/network-link';
 import { PhoneClock } from '../radio/phone-clock';
+import type { PhoneHardware } from '../radio/phone-hardware';
 import type { Position } from '../radio/radio-model';
 import type { RadioSimulator } from '../radio/radio-simulator';
 import type { PhoneModel } from '../radio/simulated-radio';
@@ -34,7 +35,7 @@ function getSecureRandomBytes(byteCount: number): Uint8Array {
 /** The hardware and OS of one phone: everything that outlives a launch of the app. */
 export class PhoneSystem {
   readonly clock: PhoneClock;
-  readonly hardware: ReturnType<RadioSimulator['addPhone']>;
+  readonly hardware: PhoneHardware;
   readonly link: NetworkLink | undefined;
   readonly getRandomBytes: RandomSource;
   readonly storage = new MemoryStorage();
