@@ -63,7 +63,7 @@ export const DUTY_SLOTS = [
   'relay',
 ] as const;
 
-/** With several rounds on one phone, an open capture has first claim on all but one in this many bursts. */
+/** While another round captures, a closed round's result gets one burst in this many. */
 export const RESULT_BURST_PERIOD = 3;
 
 /** RFC 6762 advises at most 10 updates a minute. */

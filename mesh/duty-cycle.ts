@@ -109,7 +109,7 @@ export class DutyCycle {
     return getRandomInRange(0, 1) < chance;
   }
 
-  /** The pending members are absent or far away, so pacing by their number would only add delay. */
+  /** If true, the pending members are absent or far away, and pacing by their number only adds delay. */
   private hasLowTraffic(): boolean {
     return this.senderNumbers.size < LOW_TRAFFIC_SENDER_COUNT;
   }
