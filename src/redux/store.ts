@@ -1,6 +1,5 @@
 import { combineReducers, configureStore } from '@reduxjs/toolkit';
 import { persistReducer, persistStore, type Storage } from 'redux-persist';
-import type { KeyValueStorage } from '../device/storage';
 import { cacheSlice, type CacheState } from './slices/cache-slice';
 import { statusSlice, type StatusState } from './slices/status-slice';
 import { tablesSlice, type TablesState } from './slices/tables-slice';
@@ -13,23 +12,18 @@ export interface RootState {
   status: StatusState;
 }
 
-function adaptStorage(storage: KeyValueStorage): Storage {
-  return {
-    getItem: async (key: string) => storage.getString(key),
-    setItem: async (key: string, value: string) => storage.set(key, value),
-    removeItem: async (key: string) => storage.remove(key),
-  };
-}
-
 /** One store per signed-in account. Resolves once the cache has been read from `storage`. */
 export async function createAccountStore(
-  storage: KeyValueStorage,
+  storage: Storage,
   preloadedState: Omit<RootState, 'cache'>,
 ) {
   const cacheConfig = {
     key: cacheSlice.name,
     version: CACHE_FORMAT_VERSION,
-    storage: adaptStorage(storage),
+    storage,
+    // `storage` serializes each group separately.
+    serialize: false,
+    deserialize: false,
     // On a timeout redux-persist would overwrite the stored cache with an empty one.
     timeout: 0,
   };

@@ -4,6 +4,7 @@ import { createApiClient } from '../backend/api-client';
 import type { Backend } from '../backend/backend';
 import type { AccountContext, PhoneContext } from '../context';
 import { ConnectionError } from '../errors';
+import { createCacheStorage } from '../storage/cache-storage';
 import { getAccountStorage } from '../storage/scoped-storage';
 import { createTables, readTables } from '../storage/tables';
 import { createScope, type Scope } from './scope';
@@ -50,7 +51,8 @@ export async function createAccountContext(
   { userId, email, displayName }: StoredAccount,
 ): Promise<AccountContext> {
   const storage = getAccountStorage(phone.device.storage, userId);
-  const { store, persistor } = await createAccountStore(storage, {
+  const cacheStorage = createCacheStorage(storage);
+  const { store, persistor } = await createAccountStore(cacheStorage, {
     tables: readTables(storage),
     status: { ...INITIAL_STATUS, userId, email, savedDisplayName: displayName },
   });
