@@ -13,7 +13,7 @@ const UPDATE_INTERVAL_MS = 400;
 export const Arrivals = memo(function ArrivalsView({ groupId }: GroupParams) {
   const { t } = useTranslation();
   const { snapshot } = useLiveCountSnapshot(groupId, UPDATE_INTERVAL_MS);
-  const arrivals = snapshot.arrivals.filter(({ via }) => via === 'checkIn');
+  const { arrivals } = snapshot;
 
   if (arrivals.length === 0) {
     return (

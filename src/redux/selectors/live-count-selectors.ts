@@ -1,7 +1,7 @@
 import { isValidCheckIn } from '../../domain/attendance/check-in';
-import type { Mark } from '../../domain/attendance/mark';
 import { getMark } from '../../domain/attendance/sheet';
 import { isAttendee } from '../../domain/membership';
+import type { AttendanceSheet } from '../../domain/models';
 import { flagNameCollisions, type Person } from '../../domain/people';
 import { createUnknownMember } from '../overlay/outbox-overlay';
 import type { RootState } from '../store';
@@ -12,8 +12,6 @@ import { selectSession, selectSheet } from './session-selectors';
 
 export interface Arrival {
   person: Person;
-  /** `checkIn` counts toward the live count; `manual` was marked present by hand. */
-  via: 'checkIn' | 'manual';
   isNewPhone: boolean;
   /** The phone checked in, but a manual Absent stands. */
   isMarkedAbsent: boolean;
@@ -30,11 +28,9 @@ export interface LiveTotals {
 }
 
 export interface LiveCount extends LiveTotals {
-  /** Latest first. */
+  /** Those with a check-in, latest first. */
   arrivals: Arrival[];
-  /** By name. */
-  missing: Person[];
-  /** `missing` together with those marked present by hand, by name. */
+  /** Those who are missing or marked present by hand, by name. */
   withoutCheckIn: Person[];
 }
 
@@ -113,36 +109,35 @@ const selectExpectedPeople = createAppSelector(
   },
 );
 
-/** Returns null for someone who is missing. */
-function getArrivalRoute(
-  isSighted: boolean,
-  mark: Mark | undefined,
-): Arrival['via'] | null {
-  if (isSighted) {
-    return 'checkIn';
-  }
-  if (mark?.status !== 'present') {
-    return null;
-  }
-  return mark.source === 'manual' ? 'manual' : 'checkIn';
+/** An automatic Present stands for a check-in of an earlier round. */
+function findSighting(
+  sightings: Map<number, Sighting>,
+  sheet: AttendanceSheet | undefined,
+  memberNumber: number,
+): Sighting | undefined {
+  const mark = getMark(sheet, memberNumber);
+  const wasCounted = mark?.source === 'auto' && mark.status === 'present';
+  return (
+    sightings.get(memberNumber) ?? (wasCounted ? EARLIER_ROUND : undefined)
+  );
 }
 
 /** Builds no list, so the live screen can read it on each check-in. */
 export const selectLiveTotals = createAppSelector(
   [selectExpectedPeople, selectSightings, selectLiveSheet],
   (people, sightings, sheet): LiveTotals => {
-    const counts = { checkIn: 0, manual: 0, missing: 0 };
+    let checkInCount = 0;
+    let manualCount = 0;
     for (const { memberNumber } of people) {
-      const mark = getMark(sheet, memberNumber);
-      const via = getArrivalRoute(sightings.has(memberNumber), mark);
-      counts[via ?? 'missing'] += 1;
+      if (findSighting(sightings, sheet, memberNumber)) {
+        checkInCount += 1;
+      } else if (getMark(sheet, memberNumber)?.status === 'present') {
+        manualCount += 1;
+      }
     }
-    return {
-      checkInCount: counts.checkIn,
-      manualCount: counts.manual,
-      missingCount: counts.missing,
-      attendeeCount: people.length,
-    };
+    const attendeeCount = people.length;
+    const missingCount = attendeeCount - checkInCount - manualCount;
+    return { checkInCount, manualCount, missingCount, attendeeCount };
   },
 );
 
@@ -151,35 +146,20 @@ export const selectLiveCount = createAppSelector(
   [selectLiveTotals, selectExpectedPeople, selectSightings, selectLiveSheet],
   (totals, people, sightings, sheet): LiveCount => {
     const arrivals: Arrival[] = [];
-    const missing: Person[] = [];
     const withoutCheckIn: Person[] = [];
     for (const person of people) {
-      const mark = getMark(sheet, person.memberNumber);
-      const sighting = sightings.get(person.memberNumber);
-      const via = getArrivalRoute(sighting !== undefined, mark);
-      const isMarkedAbsent =
-        mark?.source === 'manual' && mark.status === 'absent';
-      if (via === 'checkIn') {
-        const { arrivedAt, isNewPhone } = sighting ?? EARLIER_ROUND;
-        arrivals.push({ person, via, arrivedAt, isNewPhone, isMarkedAbsent });
-        continue;
-      }
-      withoutCheckIn.push(person);
-      if (via === 'manual') {
-        const arrivedAt = sheet?.edits[person.memberNumber]?.editedAt ?? 0;
-        arrivals.push({
-          person,
-          via,
-          arrivedAt,
-          isNewPhone: false,
-          isMarkedAbsent,
-        });
+      const sighting = findSighting(sightings, sheet, person.memberNumber);
+      if (sighting) {
+        const { arrivedAt, isNewPhone } = sighting;
+        const isMarkedAbsent =
+          sheet?.edits[person.memberNumber]?.status === 'absent';
+        arrivals.push({ person, arrivedAt, isNewPhone, isMarkedAbsent });
       } else {
-        missing.push(person);
+        withoutCheckIn.push(person);
       }
     }
     arrivals.sort((a, b) => b.arrivedAt - a.arrivedAt);
-    return { ...totals, arrivals, missing, withoutCheckIn };
+    return { ...totals, arrivals, withoutCheckIn };
   },
 );
 

@@ -95,7 +95,7 @@ describe('the live count', () => {
       checkInCount: 1,
       manualCount: 1,
       attendeeCount: 2,
-      missing: [],
+      missingCount: 0,
     });
   });
 
@@ -105,7 +105,7 @@ describe('the live count', () => {
     await lead.setInternet('offline');
     lead.account.groups.addMember(room.groupId, ' Little  Tim ');
     await lead.startCapture();
-    const [member] = lead.getLiveCount().missing;
+    const [member] = lead.getLiveCount().withoutCheckIn;
     lead.setStatus(member, 'present');
     lead.endCapture();
 
