@@ -32,7 +32,8 @@ export function ListBody<Item>({
       ref={list}
       // Android would detach a search field that the keyboard covers, which blurs it.
       removeClippedSubviews={false}
-      initialNumToRender={8}
+      // A summary takes the upper half of the screen.
+      initialNumToRender={summary ? 5 : 8}
       maxToRenderPerBatch={6}
       windowSize={3}
       keyboardShouldPersistTaps="handled"
@@ -43,14 +44,10 @@ export function ListBody<Item>({
           {header}
         </View>
       }
-      ItemSeparatorComponent={RowGap}
+      ItemSeparatorComponent={ROW_GAP}
       {...listProps}
     />
   );
-}
-
-function RowGap() {
-  return <View style={styles.gap} />;
 }
 
 const styles = StyleSheet.create({
@@ -62,3 +59,6 @@ const styles = StyleSheet.create({
   header: { flexGrow: 1, gap: SPACING.md, paddingBottom: SPACING.md },
   gap: { height: SPACING.sm },
 });
+
+// One element for all rows, which React skips when a row renders again.
+const ROW_GAP = <View style={styles.gap} />;

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../../hooks/usePalette';
 import { getInitials } from '../../i18n/names';
@@ -11,7 +12,7 @@ interface AvatarProps {
   isLarge?: boolean;
 }
 
-export function Avatar({
+export const Avatar = memo(function AvatarView({
   name,
   tone = 'neutral',
   isLarge = false,
@@ -36,7 +37,7 @@ export function Avatar({
       </ThemedText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   avatar: {

@@ -1,7 +1,10 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ATTENDANCE_STATUSES } from '../../domain/attendance/mark';
+import {
+  ATTENDANCE_STATUSES,
+  type AttendanceStatus,
+} from '../../domain/attendance/mark';
 import type { SessionRow } from '../../domain/attendance/session-rows';
 import type { Person } from '../../domain/people';
 import { usePalette } from '../../hooks/usePalette';
@@ -13,6 +16,14 @@ import { PersonRow } from '../people/PersonRow';
 import { STATUS_APPEARANCES } from './status-appearance';
 
 interface StatusRowProps extends SessionRow<Person> {
+  onSetStatus: SetStatus;
+}
+
+interface StatusOptionProps {
+  userId: string;
+  name: string;
+  status: AttendanceStatus;
+  isSelected: boolean;
   onSetStatus: SetStatus;
 }
 
@@ -31,34 +42,6 @@ export const StatusRow = memo(function StatusRowView({
     formatPersonNote(t, person),
   ];
 
-  const options = ATTENDANCE_STATUSES.map(option => {
-    const { tone, icon: Icon } = STATUS_APPEARANCES[option];
-    const colors = palette.tones[tone];
-    const isSelected = option === status;
-    return (
-      <Touchable
-        key={option}
-        role="radio"
-        aria-checked={isSelected}
-        aria-label={t(`session.mark.${option}`, { name })}
-        onPress={() => !isSelected && onSetStatus(person.userId, option)}
-        style={[
-          styles.option,
-          isSelected && {
-            backgroundColor: colors.tint,
-            borderColor: colors.solid,
-          },
-        ]}
-      >
-        <Icon
-          color={isSelected ? colors.text : palette.mutedText}
-          size={ICON_SIZES.medium}
-          strokeWidth={isSelected ? 3 : 1.5}
-        />
-      </Touchable>
-    );
-  });
-
   return (
     <PersonRow name={name} details={details}>
       {person.kind !== 'unknown' && (
@@ -66,10 +49,54 @@ export const StatusRow = memo(function StatusRowView({
           role="radiogroup"
           style={[styles.options, { backgroundColor: palette.field }]}
         >
-          {options}
+          {ATTENDANCE_STATUSES.map(option => (
+            <StatusOption
+              key={option}
+              userId={person.userId}
+              name={name}
+              status={option}
+              isSelected={option === status}
+              onSetStatus={onSetStatus}
+            />
+          ))}
         </View>
       )}
     </PersonRow>
+  );
+});
+
+/** Memoized, because a close changes one option in every row at once. */
+const StatusOption = memo(function StatusOptionView({
+  userId,
+  name,
+  status,
+  isSelected,
+  onSetStatus,
+}: StatusOptionProps) {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const { tone, icon: Icon } = STATUS_APPEARANCES[status];
+  const colors = palette.tones[tone];
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      aria-label={t(`session.mark.${status}`, { name })}
+      onPress={() => !isSelected && onSetStatus(userId, status)}
+      style={[
+        styles.option,
+        isSelected && {
+          backgroundColor: colors.tint,
+          borderColor: colors.solid,
+        },
+      ]}
+    >
+      <Icon
+        color={isSelected ? colors.text : palette.mutedText}
+        size={ICON_SIZES.medium}
+        strokeWidth={isSelected ? 3 : 1.5}
+      />
+    </Touchable>
   );
 });
 
