@@ -18,7 +18,7 @@ export const FIRST_CHECK_IN_SPREAD_MS = 2.5;
 export const FAST_CHECK_IN_SPREAD_MS = 6;
 export const STEADY_CHECK_IN_SPREAD_MS = 22;
 export const MIN_CHECK_IN_INTERVAL_MS = 800;
-export const BEACON_INTERVAL_MS = 2_000;
+export const BEACON_INTERVAL_MS = 3_000;
 
 /** Listening for calls while no capture is open. */
 export const IOS_IDLE_WINDOW_MS = 500;
@@ -45,6 +45,8 @@ export const RANDOM_DUTY_WEIGHT = { ios: 9, android: 18 };
 /** In low traffic, the same chance is this weight divided by the number counted so far. */
 export const LOW_TRAFFIC_DUTY_WEIGHT = 18;
 export const DUTY_TERM_MS = 4_000;
+/** A relay that hears the lead stays on duty while this many check-ins wait. */
+export const RELAY_BACKLOG_COUNT = 6;
 /** Leaves time for a page to show that the lead heard the check-in directly. */
 export const RELAY_DELAY_MS = 500;
 export const RELAY_RETRY_MS = 1_000;

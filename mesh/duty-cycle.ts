@@ -1,3 +1,4 @@
+import { MAX_MEMBERS_PER_GROUP } from '../src/domain/limits';
 import {
   CONFIRMED_LISTENER_COUNT,
   DUTY_TERM_MS,
@@ -25,8 +26,8 @@ function computeGapMs(phoneCount: number, listenerCount: number): number {
 
 /**
  * An attendee's listening windows and relay duty. After each window or term,
- * the phone takes a term of duty if it heard no relay nearby, or at random;
- * otherwise it stops scanning until its next window.
+ * the phone takes a term of duty if it is a bottleneck, if it heard no relay
+ * nearby, or at random. Otherwise it stops scanning until its next window.
  */
 export class DutyCycle {
   private readonly context: MeshContext;
@@ -35,7 +36,8 @@ export class DutyCycle {
   private readonly timer: Timer;
   private isInTerm = false;
   private nearbyRelayHeardAt = -Infinity;
-  /** The members heard checking in during the current window or term. */
+  // What this phone has heard directly during the current window or term.
+  private hasHeardLead = false;
   private readonly senderNumbers = new Set<number>();
 
   constructor(context: MeshContext, downlink: Downlink, uplink: Uplink) {
@@ -65,11 +67,16 @@ export class DutyCycle {
   }
 
   recordReport(frame: Frame, rssi: number | null): void {
-    if (frame.kind === 'checkIn' && frame.hopCount === 1) {
-      this.senderNumbers.add(frame.memberNumber);
-    }
-    if (frame.hopCount > 1 && rssi !== null && rssi >= NEARBY_RELAY_RSSI_DBM) {
-      this.nearbyRelayHeardAt = this.context.clock.getMonotonicTime();
+    if (frame.hopCount > 1) {
+      if (rssi !== null && rssi >= NEARBY_RELAY_RSSI_DBM) {
+        this.nearbyRelayHeardAt = this.context.clock.getMonotonicTime();
+      }
+    } else if (frame.kind === 'checkIn') {
+      if (this.senderNumbers.size < MAX_MEMBERS_PER_GROUP) {
+        this.senderNumbers.add(frame.memberNumber);
+      }
+    } else if (frame.kind !== 'stop') {
+      this.hasHeardLead = true;
     }
   }
 
@@ -78,7 +85,10 @@ export class DutyCycle {
     if (this.hasLowTraffic()) {
       this.uplink.repeatOwnFrameSoon();
     }
-    const isSelected = this.isNeededForCoverage() || this.isRandomlySelected();
+    const isSelected =
+      this.isBottleneck() ||
+      this.isNeededForCoverage() ||
+      this.isRandomlySelected();
     if (isSelected && radio.getState().canAdvertise) {
       this.startTerm();
     } else {
@@ -87,6 +97,16 @@ export class DutyCycle {
         : this.getConfirmedGapMs();
       this.startGap(meanGapMs * getJitterFactor(getRandomInRange));
     }
+  }
+
+  /** The fast phase is excluded, because every relay has a backlog then. */
+  private isBottleneck(): boolean {
+    return (
+      this.isInTerm &&
+      this.hasHeardLead &&
+      this.uplink.relayQueue.hasBacklog() &&
+      !this.downlink.isInFastPhase()
+    );
   }
 
   /** High traffic means that many phones are deciding at once, so each is less likely to be needed. */
@@ -132,6 +152,7 @@ export class DutyCycle {
   }
 
   private startScan(durationMs: number): void {
+    this.hasHeardLead = false;
     this.senderNumbers.clear();
     this.context.scanner.acquireScan(this, () =>
       this.timer.schedule(() => this.startNextStep(), durationMs),

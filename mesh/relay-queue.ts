@@ -2,6 +2,7 @@ import type { Clock } from '../src/device/clock';
 import type { MeshCheckIn, MeshStop } from '../src/device/mesh-transport';
 import {
   RELAY_ATTEMPT_COUNT,
+  RELAY_BACKLOG_COUNT,
   RELAY_DELAY_MS,
   RELAY_QUEUE_CAPACITY,
   RELAY_RETRY_MS,
@@ -33,6 +34,10 @@ export class RelayQueue {
   constructor(clock: Clock, getRandomInRange: RandomRange) {
     this.clock = clock;
     this.getRandomInRange = getRandomInRange;
+  }
+
+  hasBacklog(): boolean {
+    return this.entries.size >= RELAY_BACKLOG_COUNT;
   }
 
   addFrame(frame: UplinkFrame): void {

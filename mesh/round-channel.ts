@@ -88,7 +88,7 @@ export class RoundChannel implements MeshRound, BurstSource {
 
   closeCapture(): void {
     this.isClosed = true;
-    this.setOwnFrame(null);
+    this.uplink.clear();
     this.options.onCaptureClosed();
     this.updateResultScan();
   }
@@ -100,7 +100,7 @@ export class RoundChannel implements MeshRound, BurstSource {
   }
 
   dispose(): void {
-    this.setOwnFrame(null);
+    this.uplink.clear();
     this.options.onDisposed();
     this.dutyCycle.stop();
     this.context.scanner.releaseScan(this);

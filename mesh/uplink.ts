@@ -64,6 +64,11 @@ export class Uplink {
     }
   }
 
+  clear(): void {
+    this.relayQueue.removeFrames(() => true);
+    this.setOwnFrame(null);
+  }
+
   private getIntervalMs(): number {
     const spreadMs = this.downlink.isInFastPhase()
       ? FAST_CHECK_IN_SPREAD_MS

@@ -99,6 +99,18 @@ test('a confirmed crowd relays for a phone that opens two minutes late', () => {
   expect(site.getCountedNumbers(round)).toContain(latePhone.memberNumber);
 });
 
+test('one relay carries a crowd of 40 within a minute', () => {
+  const site = new TestSite();
+  site.addAttendee({ distance: 1 });
+  for (let index = 0; index < 40; index += 1) {
+    site.addAttendee({ distance: 1.3 + index / 400 });
+  }
+
+  const round = site.runCapture(60);
+
+  expect(site.getCountedNumbers(round)).toHaveLength(41);
+});
+
 test('a chain of three is counted in a group of 1,000 whose other members are absent', () => {
   const site = new TestSite();
   addChain(site, 3);
