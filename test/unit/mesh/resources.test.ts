@@ -5,7 +5,8 @@ import { FRAME_BYTES } from '../../../mesh/frame';
 import { formatUuid } from '../../../mesh/frame-cipher';
 import { TestSite } from './test-site';
 
-const FLOOD_FRAME_COUNT = 10_000;
+/** Enough to fill every bounded collection. */
+const FLOOD_FRAME_COUNT = 40_000;
 
 /** Counts the values that the phone's transport and engine retain, without the simulator's. */
 function countRetainedValues({ engine, transport, hardware, clock, host }) {
@@ -75,7 +76,6 @@ test.each([
   ],
 ])('a continuing flood of %s does not grow memory', (_name, createUuid) => {
   const { phone, sendFlood } = createFloodTarget();
-  sendFlood(createUuid);
   sendFlood(createUuid);
   const initialCount = countRetainedValues(phone);
 
