@@ -1,17 +1,19 @@
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { BarChart } from 'react-native-chart-kit/v2';
 import type { SessionTally } from '../../domain/attendance/statistics';
 import { usePalette } from '../../hooks/usePalette';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { formatRate } from '../../i18n/rate-format';
-import { SPACING } from '../../themes/metrics';
+import { MAX_CONTENT_WIDTH, SPACING } from '../../themes/metrics';
 import { ThemedText } from '../text/ThemedText';
 import { createChartTheme } from './chart-theme';
 
 const CHART_HEIGHT = 170;
 const MAX_BAR_COUNT = 16;
+/** The padding of the screen and of the card, less the chart's negative margin. */
+const SIDE_INSET = 2 * SPACING.lg - SPACING.sm;
 
 interface RateChartProps {
   /** In time order. */
@@ -24,7 +26,9 @@ export const RateChart = memo(function RateChartView({
   const { t } = useTranslation();
   const palette = usePalette();
   const { formatDay } = useTimeFormat();
-  const [width, setWidth] = useState(0);
+  const contentWidth = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH);
+  // An estimate until onLayout, so that the chart is in the screen's first frame.
+  const [width, setWidth] = useState(Math.round(contentWidth - 2 * SIDE_INSET));
   // Keyed by index, since several sessions can share a day.
   const bars = sessions
     .slice(-MAX_BAR_COUNT)
@@ -43,7 +47,7 @@ export const RateChart = memo(function RateChartView({
       </ThemedText>
       <View
         style={styles.chart}
-        onLayout={event => setWidth(event.nativeEvent.layout.width)}
+        onLayout={event => setWidth(Math.round(event.nativeEvent.layout.width))}
       >
         {width > 0 && (
           <BarChart
