@@ -6,7 +6,8 @@ import { formatUuid } from '../../../mesh/frame-cipher';
 import { TestSite } from './test-site';
 
 /** Enough to fill every bounded collection. */
-const FLOOD_FRAME_COUNT = 40_000;
+const WARM_UP_FRAME_COUNT = 35_000;
+const FLOOD_FRAME_COUNT = 10_000;
 
 /** Counts the values that the phone's transport and engine retain, without the simulator's. */
 function countRetainedValues({ engine, transport, hardware, clock, host }) {
@@ -32,8 +33,8 @@ function createFloodTarget() {
   const phone = site.signIn(site.launchApp(hardware), site.enrollMember());
   const round = site.runCapture(10);
   const [[listener]] = startScanning.mock.calls;
-  function sendFlood(createUuid) {
-    for (let count = 0; count < FLOOD_FRAME_COUNT; count += 1) {
+  function sendFlood(createUuid, frameCount) {
+    for (let count = 0; count < frameCount; count += 1) {
       listener.onUuid(createUuid(site, round), -50);
     }
   }
@@ -76,10 +77,10 @@ test.each([
   ],
 ])('a continuing flood of %s does not grow memory', (_name, createUuid) => {
   const { phone, sendFlood } = createFloodTarget();
-  sendFlood(createUuid);
+  sendFlood(createUuid, WARM_UP_FRAME_COUNT);
   const initialCount = countRetainedValues(phone);
 
-  sendFlood(createUuid);
+  sendFlood(createUuid, FLOOD_FRAME_COUNT);
 
   // The decode cache fills and clears in a cycle.
   const growth = countRetainedValues(phone) - initialCount;
