@@ -49,8 +49,8 @@ export function ArrivalStrip({ label, arrivals }: ArrivalStripProps) {
         data={arrivals}
         keyExtractor={getIndexKey}
         renderItem={renderArrival}
-        initialNumToRender={6}
-        windowSize={3}
+        initialNumToRender={4}
+        windowSize={2}
         showsHorizontalScrollIndicator={false}
         style={styles.strip}
         contentContainerStyle={styles.content}

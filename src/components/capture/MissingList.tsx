@@ -60,6 +60,9 @@ export function MissingList({
           onSetStatus={canMark ? setStatusAndPause : null}
         />
       )}
+      // Mounting a row delays the count, and most rows off screen leave before they are seen.
+      windowSize={2}
+      maxToRenderPerBatch={3}
       onTouchStart={pauseAfterTouch}
       onMomentumScrollEnd={pauseAfterTouch}
       summary={summary}
