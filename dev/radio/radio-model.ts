@@ -48,12 +48,18 @@ function drawStandardNormal(getFraction: RandomFraction): number {
 }
 
 const NORMAL_TABLE_LENGTH = 65_536;
-const getTableFraction = createSeededFraction(1);
-const NORMAL_TABLE = new Float32Array(NORMAL_TABLE_LENGTH).map(() =>
-  drawStandardNormal(getTableFraction),
-);
+/** Built on first use, which keeps it out of the app benchmark's cold start. */
+let normalTable: Float32Array | undefined;
+
+function createNormalTable(): Float32Array {
+  const getFraction = createSeededFraction(1);
+  return new Float32Array(NORMAL_TABLE_LENGTH).map(() =>
+    drawStandardNormal(getFraction),
+  );
+}
 
 /** Maps a uniform `fraction` to a standard normal sample, faster than drawing one. */
 export function lookUpStandardNormal(fraction: number): number {
-  return NORMAL_TABLE[Math.floor(fraction * NORMAL_TABLE_LENGTH)]!;
+  normalTable ??= createNormalTable();
+  return normalTable[Math.floor(fraction * NORMAL_TABLE_LENGTH)]!;
 }
