@@ -20,6 +20,7 @@ class TcpForwarder {
   private mode: LinkMode = 'online';
   private readonly servers: Server[] = [];
   private readonly clients = new Set<Socket>();
+  private readonly upstreams = new Set<Socket>();
   private stalledDeliveries: (() => void)[] = [];
   /** The text that identifies the callable request whose reply is to be dropped. */
   dropFilter: string | null = null;
@@ -53,6 +54,7 @@ class TcpForwarder {
 
   async close(): Promise<void> {
     this.setMode('offline');
+    this.upstreams.forEach(upstream => upstream.destroy());
     const servers = this.servers.splice(0);
     await Promise.all(servers.map(server => once(server.close(), 'close')));
   }
@@ -60,6 +62,8 @@ class TcpForwarder {
   private joinSockets(client: Socket, upstream: Socket): void {
     let pendingRequest = '';
     this.clients.add(client);
+    this.upstreams.add(upstream);
+    upstream.once('close', () => this.upstreams.delete(upstream));
     client.on('data', chunk => {
       if (this.dropFilter !== null) {
         pendingRequest += chunk.toString();
@@ -88,7 +92,11 @@ class TcpForwarder {
     client.on('end', () => this.clients.delete(client));
     client.on('close', () => {
       this.clients.delete(client);
-      upstream.destroy();
+      // A server is not told when a phone loses its network. The Firestore emulator also
+      // fails any commit that coincides with the reset of a listener's connection.
+      if (this.mode !== 'offline') {
+        upstream.destroy();
+      }
     });
   }
 
