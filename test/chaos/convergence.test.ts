@@ -1,5 +1,4 @@
 import fc from 'fast-check';
-import { createSeededRandom } from '../../dev/radio/seeded-random';
 import { selectIsUnsynced } from '../../src/redux/selectors/session-selectors';
 import { selectRefusedChanges } from '../../src/redux/selectors/sync-selectors';
 import { createMemoryCloud } from '../support/room/memory-cloud';
@@ -53,10 +52,7 @@ function expectRecordsToFollowRules(room, sessionId, player) {
 }
 
 async function checkHistory({ seed, events }) {
-  let phoneCount = 0;
-  const room = new TestRoom(createMemoryCloud(seed), () =>
-    createSeededRandom(seed + phoneCount++),
-  );
+  const room = new TestRoom(createMemoryCloud(seed));
   await room.open({ adminCount: ADMIN_COUNT, attendeeCount: ATTENDEE_COUNT });
   const player = new HistoryPlayer(room);
 

@@ -1,6 +1,9 @@
 import { setImmediate as flushTasks } from 'node:timers/promises';
 import AsyncLock from 'async-lock';
-import { createSeededFraction } from '../../../dev/radio/seeded-random';
+import {
+  createSeededFraction,
+  createSeededRandom,
+} from '../../../dev/radio/seeded-random';
 import { VirtualClock } from '../../../dev/radio/virtual-clock';
 import { createCollections } from '../../../functions/src/store/collections';
 import { createMemoryBackend } from './memory-backend';
@@ -34,6 +37,7 @@ export function createMemoryCloud(seed = 1) {
   const firestore = new MemoryFirestore();
   const instanceLock = new AsyncLock();
   const getFraction = createSeededFraction(seed);
+  let phoneCount = 0;
   const cloud = {
     clock,
     server: {
@@ -45,6 +49,7 @@ export function createMemoryCloud(seed = 1) {
     },
     getLatencyMs: () =>
       MIN_LATENCY_MS + getFraction() * (MAX_LATENCY_MS - MIN_LATENCY_MS),
+    createRandom: () => createSeededRandom(seed + phoneCount++),
     runExclusively: handler => instanceLock.acquire('request', handler),
     createLink: async () => createLink(),
     createBackend: (phone, device) => createMemoryBackend(cloud, phone, device),

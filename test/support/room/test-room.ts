@@ -24,11 +24,7 @@ export class TestRoom {
   readonly phones = [];
   private readonly simulator;
 
-  /** `createRandom` gives each phone a RandomSource; the default is not repeatable. */
-  constructor(
-    readonly cloud,
-    private readonly createRandom = () => undefined,
-  ) {
+  constructor(readonly cloud) {
     this.simulator = new RadioSimulator({
       clock: cloud.clock,
       seed: 1,
@@ -82,7 +78,7 @@ export class TestRoom {
       simulator: this.simulator,
       link: await this.cloud.createLink(),
       position: [this.phones.length, 0],
-      getRandomBytes: this.createRandom(),
+      getRandomBytes: this.cloud.createRandom?.(),
       ...options,
     });
     this.phones.push(phone);
