@@ -42,7 +42,7 @@ interface Sighting extends Pick<Arrival, 'arrivedAt' | 'isNewPhone'> {
   generation?: number;
 }
 
-const EARLIER_ROUND: Sighting = { arrivedAt: 0, isNewPhone: false };
+const UNDATED_SIGHTING: Sighting = { arrivedAt: 0, isNewPhone: false };
 
 function selectLiveSession(state: RootState, groupId: string) {
   const round = selectLiveRound(state, groupId);
@@ -66,9 +66,18 @@ export const selectValidCloudCheckIns = createAppSelector(
 
 /** This phone's check-ins united with the cloud's, by member number. */
 const selectSightings = createAppSelector(
-  [selectLiveRound, state => state.tables.checkIns, selectValidCloudCheckIns],
-  (round, rows, cloudCheckIns) => {
+  [
+    selectLiveRound,
+    state => state.tables.checkIns,
+    selectValidCloudCheckIns,
+    state => state.status.pagedMembers,
+  ],
+  (round, rows, cloudCheckIns, pagedMembers) => {
     const sightings = new Map<number, Sighting>();
+    // A member goes quiet once the lead confirms them, so a co-admin may never hear them.
+    for (const memberNumber of (round && pagedMembers[round.roundId]) ?? []) {
+      sightings.set(memberNumber, UNDATED_SIGHTING);
+    }
     for (const { memberNumber, receivedAt, isNewPhone } of cloudCheckIns) {
       sightings.set(memberNumber, { arrivedAt: receivedAt, isNewPhone });
     }
@@ -118,7 +127,7 @@ function findSighting(
   const mark = getMark(sheet, memberNumber);
   const wasCounted = mark?.source === 'auto' && mark.status === 'present';
   return (
-    sightings.get(memberNumber) ?? (wasCounted ? EARLIER_ROUND : undefined)
+    sightings.get(memberNumber) ?? (wasCounted ? UNDATED_SIGHTING : undefined)
   );
 }
 

@@ -24,6 +24,8 @@ export interface StatusState {
   beaconEndTimes: Record<string, number>;
   /** By session id: the cloud's check-ins, while an admin's group is capturing it. */
   cloudCheckIns: Record<string, CheckIn[]>;
+  /** By round id: the member numbers that a co-admin has heard the lead confirm. */
+  pagedMembers: Record<string, number[]>;
 }
 
 export const INITIAL_STATUS: StatusState = {
@@ -41,6 +43,7 @@ export const INITIAL_STATUS: StatusState = {
   currentTime: 0,
   beaconEndTimes: {},
   cloudCheckIns: {},
+  pagedMembers: {},
 };
 
 export const statusSlice = createSlice({
@@ -56,6 +59,12 @@ export const statusSlice = createSlice({
     ) {
       state.beaconEndTimes[payload.groupId] = payload.endsAt;
     },
+    pagedMembersChanged(
+      state,
+      { payload }: PayloadAction<{ roundId: string; memberNumbers: number[] }>,
+    ) {
+      state.pagedMembers[payload.roundId] = payload.memberNumbers;
+    },
     cloudCheckInsChanged(
       state,
       { payload }: PayloadAction<{ sessionId: string; checkIns: CheckIn[] }>,
@@ -65,5 +74,9 @@ export const statusSlice = createSlice({
   },
 });
 
-export const { statusChanged, beaconChanged, cloudCheckInsChanged } =
-  statusSlice.actions;
+export const {
+  statusChanged,
+  beaconChanged,
+  pagedMembersChanged,
+  cloudCheckInsChanged,
+} = statusSlice.actions;

@@ -3,6 +3,7 @@ import { isAttendee } from '../../domain/membership';
 import { parseSealedResult } from '../../domain/mesh/sealed-result';
 import { createAppSelector } from '../../redux/selectors/create-selector';
 import { selectQueuedStates } from '../../redux/selectors/group-state-selectors';
+import { pagedMembersChanged } from '../../redux/slices/status-slice';
 import type { AccountContext } from '../context';
 import { logError } from '../errors';
 import type { Outbox } from '../sync/outbox';
@@ -105,6 +106,9 @@ export function createRoundHost(
       if (tables.get('heardRounds', roundId)?.checkInState !== 'confirmed') {
         updateHeardRound(tables, roundId, { checkInState });
       }
+    },
+    onPagedMembers({ roundId }, memberNumbers) {
+      store.dispatch(pagedMembersChanged({ roundId, memberNumbers }));
     },
     onRoundEnded: ({ roundId }) =>
       updateHeardRound(tables, roundId, { hasEnded: true }),

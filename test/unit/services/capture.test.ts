@@ -128,6 +128,20 @@ describe('co-admins', () => {
     await expect(coAdmin.countNow()).rejects.toThrow('captureInProgress');
   });
 
+  test('one who arrives late and offline sees whom the lead has counted', async () => {
+    const room = await openRoom({ adminCount: 2 });
+    const [lead, coAdmin] = room.admins;
+    await room.setInternet('offline');
+    coAdmin.setBluetooth(false);
+    await lead.startCapture();
+    await room.runFor(60_000);
+
+    coAdmin.setBluetooth(true);
+    await room.runFor(15_000);
+
+    expect(coAdmin.getLiveCount().checkInCount).toBe(2);
+  });
+
   test('a "Count now" that the server refuses leaves no session behind', async () => {
     const room = await openRoom({ adminCount: 2, attendeeCount: 0 });
 

@@ -74,10 +74,19 @@ export class FollowerRound extends ActiveRound {
     }
     if (message.kind === 'checkIn') {
       this.handleCheckIn(message);
-    } else if (
-      message.kind === 'pageUpdate' &&
-      this.meshRound.isConfirmed(this.keys.memberNumber)
-    ) {
+    } else if (message.kind === 'pageUpdate') {
+      this.handlePageUpdate();
+    }
+  }
+
+  private handlePageUpdate(): void {
+    if (isAdmin(this.keys)) {
+      const memberNumbers = [...this.host.getRoster(this.ref.groupId).keys()];
+      this.host.onPagedMembers(
+        this.ref,
+        memberNumbers.filter(number => this.meshRound.isConfirmed(number)),
+      );
+    } else if (this.meshRound.isConfirmed(this.keys.memberNumber)) {
       this.setCheckInState('confirmed');
     }
   }

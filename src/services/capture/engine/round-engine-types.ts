@@ -55,6 +55,8 @@ export interface RoundHost {
   /** Attendees and co-admins, once a round, before any other callback for it. */
   onRoundHeard(round: HeardRound): void;
   onCheckInStateChange(round: RoundRef, state: CheckInState): void;
+  /** Co-admins: whom the pages show as counted. Pages carry no proof, so this is for display. */
+  onPagedMembers(round: RoundRef, memberNumbers: number[]): void;
   /** Once for each heard round: its deadline has passed or it is known to be closed. */
   onRoundEnded(round: RoundRef): void;
   /** Attendees, as soon as the result frames give their own mark. */
